@@ -1,0 +1,33 @@
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Database } from '../platform/database';
+import { useDataContext } from './data-provider';
+
+/** The first key segment of every query that reads the device database. */
+export const LOCAL_QUERY_SCOPE = 'local';
+
+/** SQLite needs no network, and its rows change only through writes that invalidate the scope. */
+export const LOCAL_QUERY_OPTIONS = {
+  networkMode: 'always',
+  staleTime: Infinity,
+  retry: false,
+} as const;
+
+export function useLocalQuery<Data>(
+  key: QueryKey,
+  read: (database: Database) => Data,
+  { keepsPreviousData = false }: { keepsPreviousData?: boolean } = {},
+): UseQueryResult<Data> {
+  const { database } = useDataContext();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: [LOCAL_QUERY_SCOPE, ...key],
+    queryFn: () => read(database),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}

@@ -1,0 +1,58 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+
+/** `YYYY-MM-DD` */
+export type IsoDate = string;
+/** `YYYY-MM` */
+export type IsoMonth = string;
+
+/** Includes both end dates. */
+export interface DateRange {
+  startDate: IsoDate;
+  endDate: IsoDate;
+}
+
+/** Returns the calendar date of `instant` in the device's time zone. */
+export function toIsoDate(instant: Date): IsoDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns the device's local time with its UTC offset, the format of `Entry.dateTime`. */
+export function toRecordedDateTime(instant: Date): string {
+  return formatISO(instant);
+}
+
+/** Returns the start of `date` in the device's time zone. */
+export function parseIsoDate(date: IsoDate): Date {
+  return parseISO(date);
+}
+
+/** Returns the date at the location where `dateTime` was recorded, in every time zone. */
+export function getRecordedDate(dateTime: string): IsoDate {
+  return dateTime.slice(0, 10);
+}
+
+export function getIsoMonth(date: IsoDate): IsoMonth {
+  return date.slice(0, 7);
+}
+
+export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
+  return toIsoDate(addDays(parseISO(date), dayCount));
+}
+
+export function addMonthsToMonth(month: IsoMonth, monthCount: number): IsoMonth {
+  return getIsoMonth(toIsoDate(addMonths(parseISO(month), monthCount)));
+}
+
+/** The result is negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function getMonthRange(month: IsoMonth): DateRange {
+  return { startDate: `${month}-01`, endDate: toIsoDate(lastDayOfMonth(parseISO(month))) };
+}

@@ -1,0 +1,17 @@
+import type { ThemePreference } from '@tankwatt/contract';
+
+export type HapticEffect = 'success' | 'error' | 'impact' | 'selection';
+export type LayoutDirection = 'ltr' | 'rtl';
+
+export interface SystemUi {
+  hideSplashScreen: () => void;
+  openSettings: () => Promise<void>;
+  openUrl: (url: string) => Promise<void>;
+  playHaptic: (effect: HapticEffect) => void;
+  /** Themes the keyboard and native dialogs. */
+  setColorScheme: (preference: ThemePreference) => void;
+  setRootBackgroundColor: (color: string) => void;
+  getLayoutDirection: () => LayoutDirection;
+  /** Stores `direction` and reloads the app, because React Native reads it only at start. */
+  reloadWithLayoutDirection: (direction: LayoutDirection) => Promise<void>;
+}

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+
+import type { Entry, FuelType, Reminder, ServiceRecord, Vehicle } from '@tankwatt/contract';
+import { drizzle } from 'drizzle-orm/sql-js';
+import { migrate } from 'drizzle-orm/sql-js/migrator';
+import initSqlJs from 'sql.js';
+
+import type { DataContext } from '../src/data/data-context';
+import { initializeDatabase } from '../src/data/initialize-database';
+import { storeRecords } from '../src/data/records/record-store';
+import type { Database } from '../src/platform/database';
+import { createFakeClock, type FakeClock } from './fake-clock';
+
+export interface SeedRecords {
+  vehicles?: Vehicle[];
+  fuelTypes?: FuelType[];
+  entries?: Entry[];
+  serviceRecords?: ServiceRecord[];
+  reminders?: Reminder[];
+}
+
+export interface TestDataContext extends DataContext {
+  clock: FakeClock;
+}
+
+/** Stores `seed` as local records that have not been synchronized. */
+export function seedRecords(database: Database, seed: SeedRecords): void {
+  database.transaction((transaction) => {
+    storeRecords(transaction, 'vehicle', seed.vehicles ?? [], { dirty: true });
+    storeRecords(transaction, 'fuelType', seed.fuelTypes ?? [], { dirty: true });
+    storeRecords(transaction, 'entry', seed.entries ?? [], { dirty: true });
+    storeRecords(transaction, 'serviceRecord', seed.serviceRecords ?? [], { dirty: true });
+    storeRecords(transaction, 'reminder', seed.reminders ?? [], { dirty: true });
+  });
+}
+
+/** Opens an in-memory SQLite database with the app's migrations and built-in fuel types. */
+export async function createTestDataContext(seed: SeedRecords = {}): Promise<TestDataContext> {
+  const sqlJs = await initSqlJs();
+  const database = drizzle(new sqlJs.Database());
+  migrate(database, { migrationsFolder: path.join(__dirname, '../src/data/migrations') });
+  initializeDatabase(database);
+  seedRecords(database, seed);
+  return { database, clock: createFakeClock(), generateId: randomUUID };
+}
