@@ -1,0 +1,38 @@
+import { forEachInChunks, mapInChunks, scaleProgress } from './chunked-work';
+
+const items = Array.from({ length: 1250 }, (_, index) => index);
+
+describe('forEachInChunks', () => {
+  it('reports progress after each chunk', async () => {
+    const onProgress = jest.fn();
+
+    await forEachInChunks(items, () => {}, onProgress);
+
+    expect(onProgress.mock.calls).toEqual([[0.4], [0.8], [1]]);
+  });
+
+  it('lets a pending timer run after the first chunk', async () => {
+    let visitCount = 0;
+    const visitCountAtTimer = new Promise((resolve) => setTimeout(() => resolve(visitCount), 0));
+
+    await forEachInChunks(items, () => (visitCount += 1));
+
+    expect(await visitCountAtTimer).toBe(500);
+  });
+});
+
+describe('mapInChunks', () => {
+  it('passes the index in the whole array', async () => {
+    expect(await mapInChunks(items, (_, index) => index)).toEqual(items);
+  });
+});
+
+describe('scaleProgress', () => {
+  it('maps a phase onto its interval', () => {
+    const onProgress = jest.fn();
+
+    scaleProgress(onProgress, 0.5, 1)(0.5);
+
+    expect(onProgress).toHaveBeenCalledWith(0.75);
+  });
+});
