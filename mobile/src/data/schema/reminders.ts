@@ -1,5 +1,6 @@
 import type { Reminder } from '@tankwatt/contract';
-import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { createSyncIndexes, syncColumns } from './sync-columns';
 
@@ -19,5 +20,10 @@ export const reminders = sqliteTable(
     state: text('state').$type<Reminder['state']>().notNull(),
     ...syncColumns,
   },
-  (table) => [...createSyncIndexes('reminders', table)],
+  (table) => [
+    ...createSyncIndexes('reminders', table),
+    index('reminders_state_vehicle')
+      .on(table.state, table.vehicleId)
+      .where(sql`deleted = 0`),
+  ],
 );

@@ -1,4 +1,5 @@
-import { real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { createSyncIndexes, syncColumns } from './sync-columns';
 
@@ -15,5 +16,16 @@ export const serviceRecords = sqliteTable(
     reminderId: text('reminder_id'),
     ...syncColumns,
   },
-  (table) => [...createSyncIndexes('service_records', table)],
+  (table) => [
+    ...createSyncIndexes('service_records', table),
+    index('service_records_date')
+      .on(table.date, table.id)
+      .where(sql`deleted = 0`),
+    index('service_records_vehicle_date')
+      .on(table.vehicleId, table.date, table.id)
+      .where(sql`deleted = 0`),
+    index('service_records_vehicle_odometer')
+      .on(table.vehicleId, table.odometer)
+      .where(sql`deleted = 0`),
+  ],
 );

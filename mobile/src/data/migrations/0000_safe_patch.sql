@@ -25,10 +25,13 @@ CREATE TABLE `entries` (
 	`search_text` text NOT NULL,
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
-	`dirty` integer NOT NULL
+	`dirty` integer NOT NULL,
+	`rejection_message` text,
+	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `entries_dirty` ON `entries` (`id`) WHERE dirty = 1;--> statement-breakpoint
+CREATE INDEX `entries_tombstones` ON `entries` (`updated_at`) WHERE deleted = 1;--> statement-breakpoint
 CREATE TABLE `fuel_types` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -37,7 +40,17 @@ CREATE TABLE `fuel_types` (
 	`built_in` integer NOT NULL,
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
-	`dirty` integer NOT NULL
+	`dirty` integer NOT NULL,
+	`rejection_message` text,
+	`unconfirmed` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `notification_markers` (
+	`reminder_id` text PRIMARY KEY NOT NULL,
+	`threshold_key` text NOT NULL,
+	`delivery_time_ms` integer,
+	`title` text NOT NULL,
+	`body` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `reminders` (
@@ -54,10 +67,14 @@ CREATE TABLE `reminders` (
 	`state` text NOT NULL,
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
-	`dirty` integer NOT NULL
+	`dirty` integer NOT NULL,
+	`rejection_message` text,
+	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `reminders_dirty` ON `reminders` (`id`) WHERE dirty = 1;--> statement-breakpoint
+CREATE INDEX `reminders_tombstones` ON `reminders` (`updated_at`) WHERE deleted = 1;--> statement-breakpoint
+CREATE INDEX `reminders_state_vehicle` ON `reminders` (`state`,`vehicle_id`) WHERE deleted = 0;--> statement-breakpoint
 CREATE TABLE `service_records` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,
@@ -69,21 +86,35 @@ CREATE TABLE `service_records` (
 	`reminder_id` text,
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
-	`dirty` integer NOT NULL
+	`dirty` integer NOT NULL,
+	`rejection_message` text,
+	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `service_records_dirty` ON `service_records` (`id`) WHERE dirty = 1;--> statement-breakpoint
+CREATE INDEX `service_records_tombstones` ON `service_records` (`updated_at`) WHERE deleted = 1;--> statement-breakpoint
+CREATE INDEX `service_records_date` ON `service_records` (`date`,`id`) WHERE deleted = 0;--> statement-breakpoint
+CREATE INDEX `service_records_vehicle_date` ON `service_records` (`vehicle_id`,`date`,`id`) WHERE deleted = 0;--> statement-breakpoint
+CREATE INDEX `service_records_vehicle_odometer` ON `service_records` (`vehicle_id`,`odometer`) WHERE deleted = 0;--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL,
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
-	`dirty` integer NOT NULL
+	`dirty` integer NOT NULL,
+	`rejection_message` text,
+	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
-	`server_clock_offset_ms` integer DEFAULT 0 NOT NULL
+	`session_status` text NOT NULL,
+	`owner_account_id` text,
+	`owner_email` text,
+	`cursor` text,
+	`is_full_pull_active` integer NOT NULL,
+	`server_clock_offset_ms` integer NOT NULL,
+	`last_sync_at` text
 );
 --> statement-breakpoint
 CREATE TABLE `vehicles` (
@@ -97,5 +128,7 @@ CREATE TABLE `vehicles` (
 	`created_at` text NOT NULL,
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
-	`dirty` integer NOT NULL
+	`dirty` integer NOT NULL,
+	`rejection_message` text,
+	`unconfirmed` integer DEFAULT false NOT NULL
 );
