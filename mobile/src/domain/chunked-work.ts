@@ -1,6 +1,9 @@
 /** Receives the completed fraction, from 0 to 1. */
 export type ProgressListener = (progress: number) => void;
 
+/** Long synchronous work, which yields its completed fraction after each chunk. */
+export type ChunkedWork<Result> = Generator<number, Result, void>;
+
 const CHUNK_SIZE = 500;
 
 /** Lets the interface render. Never await it inside a database transaction. */
@@ -8,18 +11,43 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Visits `items` in order, reports progress after each chunk and yields between chunks. */
-export async function forEachInChunks<Item>(
+export function* visitItems<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item, index: number) => void,
+): ChunkedWork<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += CHUNK_SIZE) {
+    const chunk = items.slice(startIndex, startIndex + CHUNK_SIZE);
+    chunk.forEach((item, offset) => visitItem(item, startIndex + offset));
+    yield (startIndex + chunk.length) / items.length;
+  }
+}
+
+/** Reports progress and yields to the event loop after each chunk of `work`. */
+export async function runInChunks<Result>(
+  work: ChunkedWork<Result>,
+  onProgress?: ProgressListener,
+): Promise<Result> {
+  let step = work.next();
+  while (!step.done) {
+    onProgress?.(step.value);
+    await yieldToEventLoop();
+    step = work.next();
+  }
+  return step.value;
+}
+
+export function runToCompletion<Result>(work: ChunkedWork<Result>): Result {
+  let step = work.next();
+  while (!step.done) step = work.next();
+  return step.value;
+}
+
+export function forEachInChunks<Item>(
   items: readonly Item[],
   visitItem: (item: Item, index: number) => void,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += CHUNK_SIZE) {
-    if (startIndex > 0) await yieldToEventLoop();
-    const chunk = items.slice(startIndex, startIndex + CHUNK_SIZE);
-    chunk.forEach((item, offset) => visitItem(item, startIndex + offset));
-    onProgress?.((startIndex + chunk.length) / items.length);
-  }
+  return runInChunks(visitItems(items, visitItem), onProgress);
 }
 
 export async function mapInChunks<Item, Result>(
