@@ -1,5 +1,6 @@
 import type { EntryKind } from '@tankwatt/contract';
-import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { createSyncIndexes, syncColumns } from './sync-columns';
 
@@ -26,5 +27,27 @@ export const entries = sqliteTable(
     searchText: text('search_text').notNull(),
     ...syncColumns,
   },
-  (table) => [...createSyncIndexes('entries', table)],
+  (table) => [
+    index('entries_by_time')
+      .on(table.instantMs)
+      .where(sql`deleted = 0`),
+    // totalCost lets the lifetime totals read the index alone.
+    index('entries_by_vehicle')
+      .on(table.vehicleId, table.instantMs, table.totalCost)
+      .where(sql`deleted = 0`),
+    index('entries_by_fuel_type')
+      .on(table.fuelTypeId, table.instantMs)
+      .where(sql`deleted = 0`),
+    // The next three find the nearest entry with a property that most entries may lack.
+    index('entries_with_odometer')
+      .on(table.vehicleId, table.instantMs)
+      .where(sql`deleted = 0 and odometer is not null`),
+    index('entries_with_ev_odometer')
+      .on(table.vehicleId, table.instantMs)
+      .where(sql`deleted = 0 and ev_odometer is not null`),
+    index('entries_full')
+      .on(table.vehicleId, table.kind, table.instantMs)
+      .where(sql`deleted = 0 and is_full = 1`),
+    ...createSyncIndexes('entries', table),
+  ],
 );

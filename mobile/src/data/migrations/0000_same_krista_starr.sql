@@ -30,6 +30,12 @@ CREATE TABLE `entries` (
 	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `entries_by_time` ON `entries` (`instant_ms`) WHERE deleted = 0;--> statement-breakpoint
+CREATE INDEX `entries_by_vehicle` ON `entries` (`vehicle_id`,`instant_ms`,`total_cost`) WHERE deleted = 0;--> statement-breakpoint
+CREATE INDEX `entries_by_fuel_type` ON `entries` (`fuel_type_id`,`instant_ms`) WHERE deleted = 0;--> statement-breakpoint
+CREATE INDEX `entries_with_odometer` ON `entries` (`vehicle_id`,`instant_ms`) WHERE deleted = 0 and odometer is not null;--> statement-breakpoint
+CREATE INDEX `entries_with_ev_odometer` ON `entries` (`vehicle_id`,`instant_ms`) WHERE deleted = 0 and ev_odometer is not null;--> statement-breakpoint
+CREATE INDEX `entries_full` ON `entries` (`vehicle_id`,`kind`,`instant_ms`) WHERE deleted = 0 and is_full = 1;--> statement-breakpoint
 CREATE INDEX `entries_dirty` ON `entries` (`id`) WHERE dirty = 1;--> statement-breakpoint
 CREATE INDEX `entries_tombstones` ON `entries` (`updated_at`) WHERE deleted = 1;--> statement-breakpoint
 CREATE TABLE `fuel_types` (
