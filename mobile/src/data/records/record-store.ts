@@ -6,6 +6,11 @@ import type { Database } from '../../platform/database';
 import { deriveEntryColumns } from './entry-columns';
 import { getRecordColumns, RECORD_TABLES } from './record-tables';
 
+type Row = Record<string, unknown>;
+
+/** Amortizes the cost of each execution, which on sql.js includes compiling the statement. */
+const ROWS_PER_STATEMENT = 25;
+
 /** Finds tombstones too. */
 export function findRecord<Type extends RecordType>(
   database: Database,
@@ -22,8 +27,8 @@ export function findRecord<Type extends RecordType>(
 }
 
 /**
- * Inserts or replaces `records` with their own `updatedAt`, through one prepared statement.
- * Call it inside a transaction. User edits go through `write-record.ts`.
+ * Inserts or replaces `records` with their own `updatedAt`, through at most two prepared
+ * statements. Call it inside a transaction. User edits go through `write-record.ts`.
  */
 export function storeRecords<Type extends RecordType>(
   database: Database,
@@ -31,21 +36,54 @@ export function storeRecords<Type extends RecordType>(
   records: readonly RecordByType[Type][],
   { dirty }: { dirty: boolean },
 ): void {
+  const rows: readonly Row[] =
+    type === 'entry'
+      ? records.map((record) => Object.assign(deriveEntryColumns(record as Entry), record))
+      : records;
+  const remainderCount = rows.length % ROWS_PER_STATEMENT;
+  upsertRows(database, type, rows.slice(0, remainderCount), dirty);
+  upsertRows(database, type, rows.slice(remainderCount), dirty);
+}
+
+/** `rows.length` is less than `ROWS_PER_STATEMENT` or a multiple of it. */
+function upsertRows(database: Database, type: RecordType, rows: Row[], dirty: boolean): void {
+  if (rows.length === 0) return;
+
   const table: SQLiteTable = RECORD_TABLES[type];
   const columns = Object.entries(getTableColumns(table));
+  const literals = { dirty: dirty ? sql`1` : sql`0`, rejection: sql`null`, unconfirmed: sql`0` };
+  const boundColumns = columns.filter(([key]) => !(key in literals));
+  const batchSize = Math.min(rows.length, ROWS_PER_STATEMENT);
+
+  // Each placeholder is named by its position in the statement.
+  const placeholderRows = Array.from({ length: batchSize }, (_, rowIndex) => {
+    const placeholders = boundColumns.map(([key], columnIndex) => [
+      key,
+      sql.placeholder(String(rowIndex * boundColumns.length + columnIndex)).getSQL(),
+    ]);
+    return { ...Object.fromEntries(placeholders), ...literals };
+  });
   const statement = database
     .insert(table)
-    .values(Object.fromEntries(columns.map(([key]) => [key, sql.placeholder(key)])))
+    .values(placeholderRows)
     .onConflictDoUpdate({
       target: RECORD_TABLES[type].id,
       set: Object.fromEntries(
-        columns.map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
+        columns
+          .filter(([key]) => key !== 'id')
+          .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
       ),
     })
     .prepare();
 
-  for (const record of records) {
-    const derivedColumns = type === 'entry' ? deriveEntryColumns(record as Entry) : {};
-    statement.run({ ...record, ...derivedColumns, dirty });
+  for (let startIndex = 0; startIndex < rows.length; startIndex += batchSize) {
+    const parameters: Record<number, unknown> = {};
+    let position = 0;
+    for (const row of rows.slice(startIndex, startIndex + batchSize)) {
+      for (const [key, column] of boundColumns) {
+        parameters[position++] = column.mapToDriverValue(row[key]);
+      }
+    }
+    statement.run(parameters);
   }
 }

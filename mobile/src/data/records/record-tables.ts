@@ -36,3 +36,8 @@ export function getRecordColumns<Type extends RecordType>(type: Type): RecordCol
 export function isNotDeleted(table: { deleted: SQLiteColumn }): SQL {
   return sql`${table.deleted} = 0`;
 }
+
+/** Binds `ids` as one JSON parameter, so their number is not subject to SQLite's parameter limit. */
+export function hasIdIn(table: { id: SQLiteColumn }, ids: readonly string[]): SQL {
+  return sql`${table.id} in (select value from json_each(${JSON.stringify(ids)}))`;
+}

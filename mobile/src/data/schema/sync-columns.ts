@@ -1,3 +1,4 @@
+import type { Rejection } from '@tankwatt/contract';
 import { sql } from 'drizzle-orm';
 import {
   index,
@@ -13,12 +14,22 @@ export const syncColumns = {
   deleted: integer('deleted', { mode: 'boolean' }).notNull(),
   /** True from a local write until the server acknowledges it. */
   dirty: integer('dirty', { mode: 'boolean' }).notNull(),
+  /** Why the server rejected this dirty row. The row is not pushed again until it is written. */
+  rejection: text('rejection', { mode: 'json' }).$type<Pick<Rejection, 'code' | 'message'>>(),
+  /** True from the start of a full pull until the row is received or written. */
+  unconfirmed: integer('unconfirmed', { mode: 'boolean' }).notNull().default(false),
 };
 
-export function createSyncIndexes(tableName: string, table: { id: SQLiteColumn }): IndexBuilder[] {
+export function createSyncIndexes(
+  tableName: string,
+  table: { id: SQLiteColumn; updatedAt: SQLiteColumn },
+): IndexBuilder[] {
   return [
     index(`${tableName}_dirty`)
       .on(table.id)
       .where(sql`dirty = 1`),
+    index(`${tableName}_tombstones`)
+      .on(table.updatedAt)
+      .where(sql`deleted = 1`),
   ];
 }

@@ -26,7 +26,7 @@ CREATE TABLE `entries` (
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
 	`dirty` integer NOT NULL,
-	`rejection_message` text,
+	`rejection` text,
 	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
@@ -47,7 +47,7 @@ CREATE TABLE `fuel_types` (
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
 	`dirty` integer NOT NULL,
-	`rejection_message` text,
+	`rejection` text,
 	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
@@ -74,7 +74,7 @@ CREATE TABLE `reminders` (
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
 	`dirty` integer NOT NULL,
-	`rejection_message` text,
+	`rejection` text,
 	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
@@ -93,7 +93,7 @@ CREATE TABLE `service_records` (
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
 	`dirty` integer NOT NULL,
-	`rejection_message` text,
+	`rejection` text,
 	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
@@ -108,7 +108,7 @@ CREATE TABLE `settings` (
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
 	`dirty` integer NOT NULL,
-	`rejection_message` text,
+	`rejection` text,
 	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
@@ -135,6 +135,6 @@ CREATE TABLE `vehicles` (
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
 	`dirty` integer NOT NULL,
-	`rejection_message` text,
+	`rejection` text,
 	`unconfirmed` integer DEFAULT false NOT NULL
 );

@@ -1,0 +1,40 @@
+import type { Database } from '../../platform/database';
+import type { DataContext } from '../data-context';
+import { syncState } from '../schema/sync-state';
+
+export type SyncState = typeof syncState.$inferSelect;
+
+const INITIAL_SYNC_STATE: SyncState = {
+  id: 1,
+  sessionStatus: 'signedOut',
+  ownerAccountId: null,
+  ownerEmail: null,
+  cursor: null,
+  isFullPullActive: false,
+  serverClockOffsetMs: 0,
+  lastSyncAt: null,
+};
+
+export function getSyncState(database: Database): SyncState {
+  const [state = INITIAL_SYNC_STATE] = database.select().from(syncState).all();
+  return state;
+}
+
+export function updateSyncState(database: Database, changes: Partial<SyncState>): void {
+  database
+    .insert(syncState)
+    .values({ ...INITIAL_SYNC_STATE, ...changes })
+    .onConflictDoUpdate({ target: syncState.id, set: changes })
+    .run();
+}
+
+export function resetSyncState(database: Database): void {
+  database.delete(syncState).run();
+}
+
+export function estimateServerTimeMs({
+  database,
+  clock,
+}: Pick<DataContext, 'database' | 'clock'>): number {
+  return clock.now().getTime() + getSyncState(database).serverClockOffsetMs;
+}

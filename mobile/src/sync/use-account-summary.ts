@@ -1,0 +1,20 @@
+import { useSyncOverviewQuery } from '../data/sync/sync-hooks';
+
+export interface AccountSummary {
+  /** Null when signed out. */
+  email: string | null;
+  /** Pending and rejected changes. It is 0 for data that has never belonged to an account. */
+  unsyncedChangeCount: number;
+  /** True while an account holds a copy of the data, also after a sign-out. */
+  hasCloudCopy: boolean;
+}
+
+export function useAccountSummary(): AccountSummary {
+  const overview = useSyncOverviewQuery().data;
+  if (overview === undefined) return { email: null, unsyncedChangeCount: 0, hasCloudCopy: false };
+  return {
+    email: overview.sessionStatus === 'signedIn' ? overview.ownerEmail : null,
+    unsyncedChangeCount: overview.pendingCount + overview.rejectedCount,
+    hasCloudCopy: overview.ownerAccountId !== null,
+  };
+}
