@@ -22,7 +22,12 @@ export interface FakeFileAccess extends FileAccess {
 
 function toPickedFile({ name, content, sizeBytes }: FileToPick): PickedFile {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return { name, sizeBytes: sizeBytes ?? bytes.length, readBytes: async () => bytes };
+  return {
+    name,
+    sizeBytes: sizeBytes ?? bytes.length,
+    readBytes: async () => bytes,
+    readText: async () => new TextDecoder().decode(bytes),
+  };
 }
 
 export function createFakeFileAccess(): FakeFileAccess {

@@ -43,7 +43,12 @@ async function pickFile(): Promise<PickedFile | null> {
   const [asset] = assets ?? [];
   if (asset === undefined) return null;
   const file = new File(asset.uri);
-  return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  return {
+    name: asset.name,
+    sizeBytes: file.size,
+    readBytes: () => file.bytes(),
+    readText: () => file.text(),
+  };
 }
 
 async function clearCachedFiles(): Promise<void> {

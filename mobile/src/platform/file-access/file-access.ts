@@ -24,6 +24,8 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readBytes: () => Promise<Uint8Array>;
+  /** Decodes the file as UTF-8. */
+  readText: () => Promise<string>;
 }
 
 export interface FileAccess {

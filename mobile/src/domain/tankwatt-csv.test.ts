@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+
+import {
+  addFormulaGuard,
+  buildCsvHeader,
+  formatCsvUtcOffset,
+  parseCsvHeader,
+  parseCsvQuantityUnit,
+  parseCsvUtcOffset,
+  removeFormulaGuard,
+} from './tankwatt-csv';
+
+const units = { distanceUnit: 'mi', currency: 'THB' };
+
+describe('parseCsvHeader', () => {
+  it('recognizes the header whatever its labels are', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme' }), (label) => {
+        expect(parseCsvHeader(buildCsvHeader(() => label, units, ['L']))).toEqual(units);
+      }),
+      { seed: 5 },
+    );
+  });
+
+  it('recognizes a label that has parentheses of its own', () => {
+    expect(parseCsvHeader(buildCsvHeader(() => 'Stand (E)', units, ['L']))).toEqual(units);
+  });
+
+  it('ignores letter case', () => {
+    const header = buildCsvHeader(() => 'Label', units, ['L']).map((cell) => cell.toLowerCase());
+
+    expect(parseCsvHeader(header)).toEqual(units);
+  });
+
+  it('rejects a header from which a column was removed', () => {
+    expect(parseCsvHeader(buildCsvHeader(() => 'Label', units, ['L']).slice(1))).toBeNull();
+  });
+});
+
+describe('parseCsvQuantityUnit', () => {
+  it.each([
+    ['l', 'L'],
+    ['US gal', 'galUS'],
+    [' KWH ', 'kWh'],
+    ['kg', null],
+  ])('reads "%s" as %s', (cell, expected) => {
+    expect(parseCsvQuantityUnit(cell)).toBe(expected);
+  });
+});
+
+describe('UTC offset cells', () => {
+  it.each([
+    ['2027-03-31T18:00:00-07:00', 'UTC-07:00'],
+    ['2027-03-31T18:00:00Z', 'UTC'],
+  ])('writes %s as %s', (dateTime, expected) => {
+    expect(formatCsvUtcOffset(dateTime)).toBe(expected);
+  });
+
+  it.each([
+    ['UTC+05:45', '+05:45'],
+    ['utc', 'Z'],
+    ['UTC+25:00', null],
+    ['', null],
+  ])('reads "%s" as %s', (cell, expected) => {
+    expect(parseCsvUtcOffset(cell)).toBe(expected);
+  });
+});
+
+describe('formula guard', () => {
+  it.each([
+    ['=1+1', "'=1+1"],
+    ['+49 30 1234', "'+49 30 1234"],
+    ['-5% voucher', "'-5% voucher"],
+    ['@home', "'@home"],
+    [' =1+1', "' =1+1"],
+    ['\t=1+1', "'\t=1+1"],
+    ['＝1+1', "'＝1+1"],
+    ["'=1+1", "''=1+1"],
+    ["'s-Hertogenbosch", "'s-Hertogenbosch"],
+    ['A1 = north', 'A1 = north'],
+  ])('writes %j as %j', (text, expected) => {
+    expect(addFormulaGuard(text)).toBe(expected);
+  });
+
+  it('is reversed exactly by removeFormulaGuard', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: fc.constantFrom(..."'=+-@ \t\na1") }), (text) => {
+        expect(removeFormulaGuard(addFormulaGuard(text))).toBe(text);
+      }),
+      { seed: 5, numRuns: 1000 },
+    );
+  });
+});
