@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/metrics';
+import { Chip } from './chip';
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly { value: Value; label: string; icon?: LucideIcon; isDisabled?: boolean }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** Chips of equal width for one choice of a few. They wrap when a label needs more width. */
+export function SegmentedControl<Value extends string | number>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const minWidth = `${Math.floor(80 / options.length)}%` as const;
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.row}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          isDisabled={option.isDisabled}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, { minWidth }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  segment: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

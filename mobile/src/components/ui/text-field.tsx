@@ -1,0 +1,94 @@
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { useServices } from '../../platform/services';
+import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme-provider';
+import { FieldFrame, getFieldBoxStyle, type FieldFrameProps } from './field-frame';
+import { InsideSheetContext } from './sheet-contexts';
+import { Text } from './text';
+import { useTextInputAppearance } from './use-text-input-appearance';
+
+export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  /** Precedes the text in its own size: a currency symbol. */
+  prefix?: string;
+  /** A unit or status at the end of the field. */
+  suffix?: string;
+  /** A control at the end of the field. */
+  trailing?: ReactNode;
+  /** For the main amount of a form. */
+  isLarge?: boolean;
+  /** Tints the field, to mark a calculated value. */
+  isHighlighted?: boolean;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  prefix,
+  suffix,
+  trailing,
+  isLarge = false,
+  isHighlighted = false,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const { SheetTextInput } = useServices();
+  const Input = use(InsideSheetContext) ? SheetTextInput : TextInput;
+  const [isFocused, setIsFocused] = useState(false);
+  const variant = isLarge ? 'displaySmall' : 'input';
+  const appearance = useTextInputAppearance(inputProps.multiline ? 'bodyLarge' : variant);
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View
+        style={[
+          getFieldBoxStyle(colors, { isFocused, hasError: error !== undefined }),
+          isHighlighted && { backgroundColor: colors.accent.container },
+        ]}
+      >
+        {prefix !== undefined && (
+          <Text variant={variant} style={styles.prefix}>
+            {prefix}
+          </Text>
+        )}
+        <Input
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          {...appearance}
+          {...inputProps}
+          style={[
+            appearance.style,
+            isLarge && styles.large,
+            inputProps.multiline && styles.multiline,
+          ]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+        />
+        {suffix !== undefined && (
+          <Text variant="labelMedium" isSecondary style={styles.suffix}>
+            {suffix}
+          </Text>
+        )}
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  prefix: { flexShrink: 0, marginEnd: 2 },
+  suffix: { flexShrink: 0, marginStart: SPACING.xs },
+  large: { minHeight: 64 },
+  multiline: { minHeight: 112, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+});

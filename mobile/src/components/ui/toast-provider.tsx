@@ -1,0 +1,77 @@
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '../../theme/metrics';
+import { Toast, type ToastContent } from './toast';
+
+const MESSAGE_TIMEOUT_MS = 4000;
+const ACTION_TIMEOUT_MS = 8000;
+/** Clears the tab bar and a screen's pinned button. */
+const BOTTOM_OFFSET = 80;
+
+type ShowToast = (content: ToastContent) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<ToastContent | null>(null);
+
+  useEffect(() => {
+    if (toast === null) return;
+    const timeoutMs = toast.onUndo || toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+    const timeout = setTimeout(() => setToast(null), timeoutMs);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  async function runUndo(): Promise<void> {
+    setToast(null);
+    try {
+      await toast?.onUndo?.();
+    } catch {
+      setToast({ message: t('common.undoFailed'), onUndo: toast?.onUndo });
+    }
+  }
+
+  function runAction(): void {
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[
+            styles.position,
+            { bottom: insets.bottom + BOTTOM_OFFSET },
+            !toast.onUndo && !toast.action && styles.nonInteractive,
+          ]}
+        >
+          <Toast
+            message={toast.message}
+            onUndo={toast.onUndo && runUndo}
+            action={toast.action && { label: toast.action.label, onPress: runAction }}
+          />
+        </KeyboardStickyView>
+      )}
+    </ToastContext>
+  );
+}
+
+export function useShowToast(): ShowToast {
+  const showToast = use(ToastContext);
+  if (showToast === null) throw new Error('useShowToast must be called inside ToastProvider');
+  return showToast;
+}
+
+const styles = StyleSheet.create({
+  position: { position: 'absolute', start: SPACING.lg, end: SPACING.lg },
+  nonInteractive: { pointerEvents: 'none' },
+});

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import CarFront from 'lucide-react-native/icons/car-front';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ListedVehicle } from '../../data/vehicles/vehicles-repository';
+import { Chip } from '../ui/chip';
+import { IconTile } from '../ui/icon-tile';
+import { SelectSheet, type SelectOption } from '../ui/select-sheet';
+import { TextButton } from '../ui/text-button';
+import { createVehicleOption } from './vehicle-option';
+
+interface VehicleSelectorProps {
+  vehicles: readonly ListedVehicle[];
+  /** Null means all vehicles. */
+  selectedVehicleId: string | null;
+  onSelect: (vehicleId: string) => void;
+  /** Adds the option "All vehicles". */
+  onSelectAll?: () => void;
+  hasIcon?: boolean;
+  canAddVehicle?: boolean;
+}
+
+/** The header chip that names a screen's vehicle and opens the list of the others. */
+export function VehicleSelector({
+  vehicles,
+  selectedVehicleId,
+  onSelect,
+  onSelectAll,
+  hasIcon = false,
+  canAddVehicle = false,
+}: VehicleSelectorProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedVehicle = vehicles.find((vehicle) => vehicle.id === selectedVehicleId);
+  const label = selectedVehicle?.name ?? t('common.allVehicles');
+  const vehicleOptions = vehicles.map((vehicle) => createVehicleOption(vehicle, t));
+  const allVehiclesOption: SelectOption<null> = {
+    value: null,
+    label: t('common.allVehicles'),
+    leading: <IconTile icon={CarFront} colorRole="neutral" />,
+  };
+
+  function openVehicleForm(): void {
+    setIsOpen(false);
+    router.push('/vehicles/new');
+  }
+
+  return (
+    <>
+      <Chip
+        label={label}
+        accessibilityLabel={`${t('common.vehicle')}, ${label}`}
+        icon={hasIcon ? CarFront : undefined}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsOpen(true)}
+      />
+      <SelectSheet<string | null>
+        isOpen={isOpen}
+        title={t('common.vehicle')}
+        options={onSelectAll ? [allVehiclesOption, ...vehicleOptions] : vehicleOptions}
+        value={selectedVehicleId}
+        onSelect={(vehicleId) => (vehicleId === null ? onSelectAll?.() : onSelect(vehicleId))}
+        onClose={() => setIsOpen(false)}
+        footer={
+          canAddVehicle && <TextButton label={t('common.addVehicle')} onPress={openVehicleForm} />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { FuelType } from '@tankwatt/contract';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import { useLocalMutation } from '../local-mutation';
+import { useLocalQuery } from '../local-query';
+import { createRecord, updateRecord } from '../records/write-record';
+import { hasFuelTypeEntries, listFuelTypes } from './fuel-types-repository';
+
+export type FuelTypeFields = Pick<FuelType, 'name' | 'energy' | 'defaultUnitPrice'>;
+
+interface FuelTypeUpdate {
+  id: string;
+  changes: Partial<FuelTypeFields & Pick<FuelType, 'deleted'>>;
+}
+
+/** Includes deleted types. */
+export function useFuelTypesQuery(): UseQueryResult<FuelType[]> {
+  return useLocalQuery(['fuelTypes', 'list'], listFuelTypes);
+}
+
+export function useHasFuelTypeEntriesQuery(fuelTypeId: string): UseQueryResult<boolean> {
+  return useLocalQuery(['fuelTypes', 'hasEntries', fuelTypeId], (database) =>
+    hasFuelTypeEntries(database, fuelTypeId),
+  );
+}
+
+export function useCreateFuelTypeMutation(): UseMutationResult<string, Error, FuelTypeFields> {
+  return useLocalMutation((context, fields) =>
+    createRecord(context, 'fuelType', { ...fields, builtIn: false }),
+  );
+}
+
+export function useUpdateFuelTypeMutation(): UseMutationResult<void, Error, FuelTypeUpdate> {
+  return useLocalMutation((context, { id, changes }) =>
+    updateRecord(context, 'fuelType', id, changes),
+  );
+}

@@ -1,0 +1,63 @@
+import type { Vehicle } from '@tankwatt/contract';
+import { and, eq } from 'drizzle-orm';
+
+import type { Database } from '../../platform/database';
+import type { DataContext } from '../data-context';
+import { getDeviceState, updateDeviceState } from '../device-state/device-state-repository';
+import { getRecordColumns, isNotDeleted } from '../records/record-tables';
+import { createRecord, type RecordFields } from '../records/write-record';
+import { entries } from '../schema/entries';
+import { vehicles } from '../schema/vehicles';
+
+export interface ListedVehicle extends Vehicle {
+  /** The position in creation order, which gives the vehicle one colour on every device. */
+  colorIndex: number;
+}
+
+export interface VehicleSelection {
+  /** Includes archived vehicles. */
+  vehicles: ListedVehicle[];
+  activeVehicles: ListedVehicle[];
+  /** The remembered vehicle if it is active, otherwise the first active one. */
+  selectedVehicle: ListedVehicle | null;
+}
+
+/** Includes archived vehicles. */
+export function listVehicles(database: Database): ListedVehicle[] {
+  return database
+    .select(getRecordColumns('vehicle'))
+    .from(vehicles)
+    .where(isNotDeleted(vehicles))
+    .orderBy(vehicles.createdAt, vehicles.id)
+    .all()
+    .map((vehicle, colorIndex) => ({ ...vehicle, colorIndex }));
+}
+
+export function getVehicleSelection(database: Database): VehicleSelection {
+  const allVehicles = listVehicles(database);
+  const activeVehicles = allVehicles.filter((vehicle) => !vehicle.archived);
+  const { selectedVehicleId } = getDeviceState(database);
+  const selectedVehicle =
+    activeVehicles.find((vehicle) => vehicle.id === selectedVehicleId) ?? activeVehicles[0] ?? null;
+  return { vehicles: allVehicles, activeVehicles, selectedVehicle };
+}
+
+export function hasVehicleEntries(database: Database, vehicleId: string): boolean {
+  const rows = database
+    .select({ id: entries.id })
+    .from(entries)
+    .where(and(eq(entries.vehicleId, vehicleId), isNotDeleted(entries)))
+    .limit(1)
+    .all();
+  return rows.length > 0;
+}
+
+export type NewVehicle = Omit<RecordFields<'vehicle'>, 'archived' | 'createdAt'>;
+
+/** Selects the new vehicle and returns its id. */
+export function createVehicle(context: DataContext, vehicle: NewVehicle): string {
+  const createdAt = context.clock.now().toISOString();
+  const id = createRecord(context, 'vehicle', { ...vehicle, archived: false, createdAt });
+  updateDeviceState(context.database, { selectedVehicleId: id });
+  return id;
+}

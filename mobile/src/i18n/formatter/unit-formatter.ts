@@ -1,0 +1,80 @@
+import type { EntryKind, Settings } from '@tankwatt/contract';
+import type { TFunction } from 'i18next';
+
+import { UNIT_PRICE_DECIMALS } from '../../domain/money';
+import {
+  getConsumptionUnit,
+  getQuantityUnit,
+  toDisplayConsumption,
+  toDisplayCostPer100,
+  toDisplayDistance,
+  toDisplayQuantity,
+  toDisplayUnitPrice,
+} from '../../domain/units';
+import type { NumberFormatter } from './number-formatter';
+
+export type UnitSettings = Pick<Settings, 'distanceUnit' | 'volumeUnit' | 'consumptionUnit'>;
+
+/** Takes stored values (km, litres, kWh) and displays them in the user's units. */
+export interface UnitFormatter {
+  /** `km` */
+  distanceUnitLabel: string;
+  /** `L` */
+  getQuantityUnitLabel: (kind: EntryKind) => string;
+  /** `€/L` */
+  getUnitPriceLabel: (kind: EntryKind) => string;
+  /** `L/100 km` */
+  getConsumptionUnitLabel: (kind: EntryKind) => string;
+  /** `248.5 mi`, and whole units from 1,000. */
+  formatDistance: (distanceKm: number) => string;
+  /** `28.6 L` */
+  formatQuantity: (storedQuantity: number, kind: EntryKind) => string;
+  /** `€1.769/L` */
+  formatUnitPrice: (storedUnitPrice: number, kind: EntryKind, maximumDecimals?: number) => string;
+  /** `€8.07`: the amount per 100 of the distance unit, without that unit. */
+  formatCostPer100: (costPer100Km: number) => string;
+  /** `6.3 L/100 km` */
+  formatConsumption: (quantityPer100Km: number, kind: EntryKind) => string;
+}
+
+export function createUnitFormatter(
+  { formatNumber, formatMoney, getCurrencySymbol }: NumberFormatter,
+  { distanceUnit, volumeUnit, consumptionUnit }: UnitSettings,
+  t: TFunction,
+): UnitFormatter {
+  const distanceUnitLabel = t(`units.symbol.${distanceUnit}`);
+
+  function getQuantityUnitLabel(kind: EntryKind): string {
+    return t(`units.symbol.${getQuantityUnit(kind, volumeUnit)}`);
+  }
+
+  function getConsumptionUnitLabel(kind: EntryKind): string {
+    return t(`units.symbol.${getConsumptionUnit(kind, consumptionUnit)}`);
+  }
+
+  return {
+    distanceUnitLabel,
+    getQuantityUnitLabel,
+    getConsumptionUnitLabel,
+    getUnitPriceLabel: (kind) => `${getCurrencySymbol()}/${getQuantityUnitLabel(kind)}`,
+    formatDistance: (distanceKm) => {
+      const distance = toDisplayDistance(distanceKm, distanceUnit);
+      return `${formatNumber(distance, distance < 1000 ? 1 : 0)} ${distanceUnitLabel}`;
+    },
+    formatQuantity: (storedQuantity, kind) => {
+      const quantity = toDisplayQuantity(storedQuantity, getQuantityUnit(kind, volumeUnit));
+      return `${formatNumber(quantity, 2)} ${getQuantityUnitLabel(kind)}`;
+    },
+    formatUnitPrice: (storedUnitPrice, kind, maximumDecimals = UNIT_PRICE_DECIMALS) => {
+      const unitPrice = toDisplayUnitPrice(storedUnitPrice, getQuantityUnit(kind, volumeUnit));
+      return `${formatMoney(unitPrice, maximumDecimals)}/${getQuantityUnitLabel(kind)}`;
+    },
+    formatCostPer100: (costPer100Km) =>
+      formatMoney(toDisplayCostPer100(costPer100Km, distanceUnit)),
+    formatConsumption: (quantityPer100Km, kind) => {
+      const unit = getConsumptionUnit(kind, consumptionUnit);
+      const consumption = toDisplayConsumption(quantityPer100Km, unit);
+      return `${formatNumber(consumption, 1, 1)} ${getConsumptionUnitLabel(kind)}`;
+    },
+  };
+}
