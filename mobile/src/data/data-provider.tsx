@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { DataContext } from './data-context';
@@ -14,13 +14,17 @@ interface DataProviderValue {
 
 interface DataProviderProps {
   dataContext: DataContext;
+  queryClient: QueryClient;
   children: ReactNode;
 }
 
 const DataProviderContext = createContext<DataProviderValue | null>(null);
 
-export function DataProvider({ dataContext, children }: DataProviderProps): ReactElement {
-  const [queryClient] = useState(() => new QueryClient());
+export function DataProvider({
+  dataContext,
+  queryClient,
+  children,
+}: DataProviderProps): ReactElement {
   const [value] = useState<DataProviderValue>(() => ({ dataContext, changeListeners: new Set() }));
 
   return (

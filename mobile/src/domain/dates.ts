@@ -56,3 +56,7 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 export function getMonthRange(month: IsoMonth): DateRange {
   return { startDate: `${month}-01`, endDate: toIsoDate(lastDayOfMonth(parseISO(month))) };
 }
+
+export function isDateInRange(date: IsoDate, range: DateRange): boolean {
+  return date >= range.startDate && date <= range.endDate;
+}

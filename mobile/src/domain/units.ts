@@ -3,7 +3,7 @@ import type { ConsumptionUnit, DistanceUnit, EntryKind, VolumeUnit } from '@tank
 const KM_PER_MILE = 1.609344;
 const LITRES_PER_US_GALLON = 3.785411784;
 export const LITRES_PER_UK_GALLON = 4.54609;
-const DISTANCE_TOLERANCE_KM = 0.001;
+export const DISTANCE_TOLERANCE_KM = 0.001;
 
 export type QuantityUnit = VolumeUnit | 'kWh';
 export type DisplayConsumptionUnit = ConsumptionUnit | 'kwhPer100Km' | 'kmPerKwh' | 'miPerKwh';
