@@ -1,0 +1,22 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '../../platform/database';
+import { notificationMarkers } from '../schema/notification-markers';
+
+export type NotificationMarker = typeof notificationMarkers.$inferSelect;
+
+export function listNotificationMarkers(database: Database): NotificationMarker[] {
+  return database.select().from(notificationMarkers).all();
+}
+
+export function saveNotificationMarker(database: Database, marker: NotificationMarker): void {
+  database
+    .insert(notificationMarkers)
+    .values(marker)
+    .onConflictDoUpdate({ target: notificationMarkers.reminderId, set: marker })
+    .run();
+}
+
+export function deleteNotificationMarker(database: Database, reminderId: string): void {
+  database.delete(notificationMarkers).where(eq(notificationMarkers.reminderId, reminderId)).run();
+}

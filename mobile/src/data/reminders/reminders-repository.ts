@@ -1,0 +1,71 @@
+import type { Reminder, Vehicle } from '@tankwatt/contract';
+import { and, eq } from 'drizzle-orm';
+
+import type { IsoDate } from '../../domain/dates';
+import {
+  compareReminderStatuses,
+  getReminderStatus,
+  type ReminderStatus,
+} from '../../domain/reminders/status';
+import type { Database } from '../../platform/database';
+import { getRecordColumns, isNotDeleted } from '../records/record-tables';
+import { reminders } from '../schema/reminders';
+import { vehicles } from '../schema/vehicles';
+import { getVehicleProgress } from './vehicle-progress';
+
+interface VehicleReminders {
+  vehicle: Vehicle;
+  openReminders: Reminder[];
+}
+
+/** Omits archived vehicles. A null `vehicleId` selects every other vehicle. */
+export function listOpenRemindersByVehicle(
+  database: Database,
+  vehicleId: string | null,
+): VehicleReminders[] {
+  const rows = database
+    .select({ reminder: getRecordColumns('reminder'), vehicle: getRecordColumns('vehicle') })
+    .from(reminders)
+    .innerJoin(vehicles, eq(vehicles.id, reminders.vehicleId))
+    .where(
+      and(
+        isNotDeleted(reminders),
+        eq(reminders.state, 'scheduled'),
+        vehicleId === null ? undefined : eq(reminders.vehicleId, vehicleId),
+        isNotDeleted(vehicles),
+        eq(vehicles.archived, false),
+      ),
+    )
+    .orderBy(reminders.title, reminders.id)
+    .all();
+
+  const groupsByVehicleId = new Map<string, VehicleReminders>();
+  for (const { reminder, vehicle } of rows) {
+    const group = groupsByVehicleId.get(vehicle.id) ?? { vehicle, openReminders: [] };
+    group.openReminders.push(reminder);
+    groupsByVehicleId.set(vehicle.id, group);
+  }
+  return [...groupsByVehicleId.values()];
+}
+
+/** Returns the open reminders, most urgent first. A null `vehicleId` selects every vehicle. */
+export function listReminderStatuses(
+  database: Database,
+  vehicleId: string | null,
+  today: IsoDate,
+): ReminderStatus[] {
+  return listOpenRemindersByVehicle(database, vehicleId)
+    .flatMap(({ vehicle, openReminders }) => {
+      const progress = getVehicleProgress(database, vehicle, today);
+      return openReminders.map((reminder) =>
+        getReminderStatus({ reminder, vehicleName: vehicle.name }, progress, today),
+      );
+    })
+    .sort(compareReminderStatuses);
+}
+
+/** Counts the reminders that are inside their notice or overdue. */
+export function countDueReminders(database: Database, today: IsoDate): number {
+  const statuses = listReminderStatuses(database, null, today);
+  return statuses.filter((status) => status.urgency !== 'upcoming').length;
+}
