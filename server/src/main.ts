@@ -1,0 +1,30 @@
+import { systemClock } from './clock';
+import { parseConfig, serverConfigSchema } from './config';
+import { createServer } from './create-server';
+import { openDatabase } from './database/database';
+import { createSmtpMailer } from './mailer';
+import { createPostgresRepositories } from './repositories';
+import { runCommand } from './run-command';
+
+runCommand(async () => {
+  const config = parseConfig(serverConfigSchema, process.env);
+  const database = openDatabase(config.DATABASE_URL);
+  const server = await createServer({
+    repositories: createPostgresRepositories(database),
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    clock: systemClock,
+    codeSecret: config.CODE_SECRET,
+    feedbackEmail: config.FEEDBACK_EMAIL,
+    trustedProxies: config.TRUST_PROXY,
+    log: { level: config.LOG_LEVEL },
+  });
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      server.log.info({ signal }, 'Shutting down');
+      void server.close();
+    });
+  }
+  server.addHook('onClose', () => database.$client.end());
+  await server.listen({ host: config.HOST, port: config.PORT });
+});
