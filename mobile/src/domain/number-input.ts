@@ -91,3 +91,13 @@ export function formatNumberInput(
     useGrouping: !format.allowsThreeDecimals,
   });
 }
+
+/** Returns `text` as it was read, or unchanged if it is not a number. */
+export function reformatNumberInput(
+  text: string,
+  format: NumberInputFormat,
+  locale: string,
+): string {
+  const value = parseNumberInput(text, format);
+  return value === null ? text : formatNumberInput(value, format, locale);
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from '../ui/text-field';
+
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'ref' | 'value' | 'error'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  /** Rewrites the text when the field loses focus. */
+  formatOnBlur?: (text: string) => string;
+}
+
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  formatOnBlur,
+  onChangeText,
+  onBlur,
+  ...textFieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, ...field },
+    fieldState,
+  } = useController({ control, name });
+
+  return (
+    <TextField
+      {...textFieldProps}
+      ref={ref}
+      value={value}
+      error={fieldState.error?.message}
+      onChangeText={(text) => {
+        field.onChange(text);
+        onChangeText?.(text);
+      }}
+      onBlur={(event) => {
+        const formattedText = formatOnBlur?.(value) ?? value;
+        if (formattedText !== value) field.onChange(formattedText);
+        field.onBlur();
+        onBlur?.(event);
+      }}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { and, eq, exists } from 'drizzle-orm';
+
+import type { Database } from '../../platform/database';
+import { isNotDeleted } from '../records/record-tables';
+import { entries } from '../schema/entries';
+import { fuelTypes } from '../schema/fuel-types';
+import { vehicles } from '../schema/vehicles';
+
+interface NamedRecord {
+  id: string;
+  name: string;
+}
+
+export interface HistoryFilterOptions {
+  hasEntries: boolean;
+  /** Includes archived vehicles. */
+  vehicles: NamedRecord[];
+  /** The fuel types that entries use, deleted ones included. */
+  fuelTypes: NamedRecord[];
+}
+
+export function getHistoryFilterOptions(database: Database): HistoryFilterOptions {
+  const [anyEntry] = database
+    .select({ id: entries.id })
+    .from(entries)
+    .where(isNotDeleted(entries))
+    .limit(1)
+    .all();
+  const entriesOfFuelType = database
+    .select({ fuelTypeId: entries.fuelTypeId })
+    .from(entries)
+    .where(and(isNotDeleted(entries), eq(entries.fuelTypeId, fuelTypes.id)));
+
+  return {
+    hasEntries: anyEntry !== undefined,
+    vehicles: database
+      .select({ id: vehicles.id, name: vehicles.name })
+      .from(vehicles)
+      .where(isNotDeleted(vehicles))
+      .orderBy(vehicles.archived, vehicles.createdAt)
+      .all(),
+    fuelTypes: database
+      .select({ id: fuelTypes.id, name: fuelTypes.name })
+      .from(fuelTypes)
+      .where(exists(entriesOfFuelType))
+      .orderBy(fuelTypes.name)
+      .all(),
+  };
+}

@@ -1,0 +1,64 @@
+import { buildEntry, buildFuelType, buildVehicle, VEHICLE_ID } from '../../../test/builders';
+import { createNewEntryInput, type EntryInputContext } from './entry-input';
+import { listFuelTypeOptions, selectChains, selectFuelType, selectKind } from './entry-selection';
+
+const DELETED = buildFuelType({ name: 'E85', deleted: true });
+const DIESEL = buildFuelType({ name: 'Diesel' });
+const PETROL = buildFuelType({ name: '95' });
+const HOME = buildFuelType({ name: 'Home', energy: 'electric' });
+const INPUT = createNewEntryInput(VEHICLE_ID, new Date(0));
+
+function createContext(vehicleOverrides = {}): EntryInputContext {
+  return {
+    savedEntry: null,
+    vehicles: [buildVehicle({ defaultFuelTypeId: PETROL.id, ...vehicleOverrides })],
+    fuelTypes: [DELETED, DIESEL, HOME, PETROL],
+    settings: { currency: 'EUR', distanceUnit: 'km', volumeUnit: 'L' },
+  };
+}
+
+describe('selectKind', () => {
+  it('ignores a kind that the vehicle cannot use', () => {
+    expect(selectKind({ ...INPUT, kind: 'charge' }, createContext())).toBe('fuel');
+  });
+
+  it('starts a REEV at the kind of its default fuel type', () => {
+    const context = createContext({ kind: 'reev', defaultFuelTypeId: HOME.id });
+
+    expect(selectKind(INPUT, context)).toBe('charge');
+  });
+});
+
+describe('selectChains', () => {
+  it('puts the electric odometer first for the charge of a REEV', () => {
+    const chains = selectChains({ ...INPUT, kind: 'charge' }, createContext({ kind: 'reev' }));
+
+    expect(chains).toEqual(['evOdometer', 'odometer']);
+  });
+});
+
+describe('listFuelTypeOptions', () => {
+  it("lists the undeleted types of the kind's energy, the vehicle's default first", () => {
+    const context = createContext();
+
+    expect(listFuelTypeOptions(context.vehicles[0], 'fuel', context)).toEqual([PETROL, DIESEL]);
+  });
+
+  it('keeps the deleted type of the edited entry', () => {
+    const context = { ...createContext(), savedEntry: buildEntry({ fuelTypeId: DELETED.id }) };
+
+    expect(listFuelTypeOptions(context.vehicles[0], 'fuel', context)).toContain(DELETED);
+  });
+});
+
+describe('selectFuelType', () => {
+  it('falls back to the last used type when the default was deleted', () => {
+    expect(selectFuelType(INPUT, createContext({ defaultFuelTypeId: DELETED.id }))).toBe(DIESEL);
+  });
+
+  it('replaces a chosen type that does not match the kind', () => {
+    const input = { ...INPUT, kind: 'charge', fuelTypeId: DIESEL.id } as const;
+
+    expect(selectFuelType(input, createContext({ kind: 'reev' }))).toBe(HOME);
+  });
+});

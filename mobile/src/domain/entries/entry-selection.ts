@@ -1,0 +1,52 @@
+import type { EntryKind, FuelType, Vehicle } from '@tankwatt/contract';
+
+import type { OdometerChain } from '../odometer-order';
+import {
+  ENERGY_BY_ENTRY_KIND,
+  ENTRY_KIND_BY_ENERGY,
+  ENTRY_KINDS_BY_VEHICLE_KIND,
+} from '../vehicle-kinds';
+import type { EntryInput, EntryInputContext } from './entry-input';
+
+export function selectVehicle(input: EntryInput, { vehicles }: EntryInputContext): Vehicle {
+  return vehicles.find(({ id }) => id === input.vehicleId) ?? vehicles[0];
+}
+
+/** Only a REEV has a choice, which starts at the kind of its default fuel type. */
+export function selectKind(input: EntryInput, context: EntryInputContext): EntryKind {
+  const vehicle = selectVehicle(input, context);
+  if (vehicle.kind !== 'reev') return ENTRY_KINDS_BY_VEHICLE_KIND[vehicle.kind][0];
+
+  const defaultFuelType = context.fuelTypes.find(({ id }) => id === vehicle.defaultFuelTypeId);
+  return input.kind ?? ENTRY_KIND_BY_ENERGY[defaultFuelType?.energy ?? 'liquid'];
+}
+
+/** Returns the odometers that the form shows, the one for the entry's kind first. */
+export function selectChains(input: EntryInput, context: EntryInputContext): OdometerChain[] {
+  if (selectVehicle(input, context).kind !== 'reev') return ['odometer'];
+  return selectKind(input, context) === 'fuel'
+    ? ['odometer', 'evOdometer']
+    : ['evOdometer', 'odometer'];
+}
+
+/** Returns the selectable fuel types: the vehicle's default, then the most recently used. */
+export function listFuelTypeOptions(
+  vehicle: Vehicle,
+  kind: EntryKind,
+  { fuelTypes, savedEntry }: EntryInputContext,
+): FuelType[] {
+  const options = fuelTypes.filter(
+    ({ id, energy, deleted }) =>
+      energy === ENERGY_BY_ENTRY_KIND[kind] && (!deleted || id === savedEntry?.fuelTypeId),
+  );
+  return [
+    ...options.filter(({ id }) => id === vehicle.defaultFuelTypeId),
+    ...options.filter(({ id }) => id !== vehicle.defaultFuelTypeId),
+  ];
+}
+
+export function selectFuelType(input: EntryInput, context: EntryInputContext): FuelType | null {
+  const vehicle = selectVehicle(input, context);
+  const options = listFuelTypeOptions(vehicle, selectKind(input, context), context);
+  return options.find(({ id }) => id === input.fuelTypeId) ?? options[0] ?? null;
+}
