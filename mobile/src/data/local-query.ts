@@ -4,6 +4,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { Database } from '../platform/database';
 import { useDataContext } from './data-provider';
@@ -30,4 +31,14 @@ export function useLocalQuery<Data>(
     queryFn: () => read(database),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
+}
+
+/** Like `useLocalQuery`, for a small value that the first frame needs: it is read while rendering. */
+export function useLocalValue<Data extends object>(
+  key: QueryKey,
+  read: (database: Database) => Data,
+): Data {
+  const { database } = useDataContext();
+  const [initialValue] = useState(() => read(database));
+  return useLocalQuery(key, read).data ?? initialValue;
 }

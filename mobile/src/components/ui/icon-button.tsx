@@ -16,6 +16,8 @@ interface IconButtonProps {
   onPress: () => void;
   isDirectional?: boolean;
   isDisabled?: boolean;
+  /** A smaller, lighter icon, for an action that repeats on each row. */
+  isSecondary?: boolean;
   /** Aligns the icon, instead of the touch target, with that edge of the parent. */
   edge?: 'start' | 'end';
 }
@@ -26,10 +28,13 @@ export function IconButton({
   onPress,
   isDirectional = false,
   isDisabled = false,
+  isSecondary = false,
   edge,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
-  const iconProps = { size: ICON_SIZE, color: colors.textPrimary };
+  const iconProps = isSecondary
+    ? { size: 20, color: colors.textSecondary }
+    : { size: ICON_SIZE, color: colors.textPrimary };
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -43,7 +48,12 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { padding: ICON_INSET },
+  button: {
+    width: MINIMUM_TOUCH_TARGET,
+    height: MINIMUM_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   start: { marginStart: -ICON_INSET },
   end: { marginEnd: -ICON_INSET },
 });

@@ -1,11 +1,16 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useLocalMutation } from '../local-mutation';
-import { useLocalQuery } from '../local-query';
+import { useLocalQuery, useLocalValue } from '../local-query';
 import { getDeviceState, updateDeviceState, type DeviceState } from './device-state-repository';
+import { eraseDatabase } from './erase-database';
 
 export function useDeviceStateQuery(): UseQueryResult<DeviceState> {
   return useLocalQuery(['deviceState'], getDeviceState);
+}
+
+export function useIsOnboarded(): boolean {
+  return useLocalValue(['deviceState'], getDeviceState).isOnboarded;
 }
 
 export function useUpdateDeviceStateMutation(): UseMutationResult<
@@ -14,4 +19,8 @@ export function useUpdateDeviceStateMutation(): UseMutationResult<
   Partial<DeviceState>
 > {
   return useLocalMutation(({ database }, changes) => updateDeviceState(database, changes));
+}
+
+export function useEraseDatabaseMutation(): UseMutationResult<void, Error, void> {
+  return useLocalMutation(({ database }) => eraseDatabase(database));
 }

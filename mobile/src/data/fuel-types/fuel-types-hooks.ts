@@ -18,10 +18,14 @@ export function useFuelTypesQuery(): UseQueryResult<FuelType[]> {
   return useLocalQuery(['fuelTypes', 'list'], listFuelTypes);
 }
 
-export function useHasFuelTypeEntriesQuery(fuelTypeId: string): UseQueryResult<boolean> {
-  return useLocalQuery(['fuelTypes', 'hasEntries', fuelTypeId], (database) =>
-    hasFuelTypeEntries(database, fuelTypeId),
-  );
+/** `fuelTypeId` is undefined for a new type. */
+export function useFuelTypeEditorQuery(
+  fuelTypeId: string | undefined,
+): UseQueryResult<{ fuelTypes: FuelType[]; hasEntries: boolean }> {
+  return useLocalQuery(['fuelTypes', 'editor', fuelTypeId], (database) => ({
+    fuelTypes: listFuelTypes(database),
+    hasEntries: fuelTypeId !== undefined && hasFuelTypeEntries(database, fuelTypeId),
+  }));
 }
 
 export function useCreateFuelTypeMutation(): UseMutationResult<string, Error, FuelTypeFields> {

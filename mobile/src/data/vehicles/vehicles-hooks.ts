@@ -4,6 +4,8 @@ import { updateDeviceState } from '../device-state/device-state-repository';
 import { useLocalMutation } from '../local-mutation';
 import { useLocalQuery } from '../local-query';
 import { updateRecord, type RecordFields } from '../records/write-record';
+import { findEditableVehicle, type EditableVehicle } from './editable-vehicle-repository';
+import { listVehicleOverviews, type VehicleOverview } from './vehicle-overview-repository';
 import {
   createVehicle,
   getVehicleSelection,
@@ -25,6 +27,16 @@ export function useVehiclesQuery(): UseQueryResult<ListedVehicle[]> {
 
 export function useVehicleSelectionQuery(): UseQueryResult<VehicleSelection> {
   return useLocalQuery(['vehicles', 'selection'], getVehicleSelection);
+}
+
+export function useVehicleOverviewsQuery(): UseQueryResult<VehicleOverview[]> {
+  return useLocalQuery(['vehicles', 'overviews'], listVehicleOverviews);
+}
+
+export function useEditableVehicleQuery(id: string): UseQueryResult<EditableVehicle | null> {
+  return useLocalQuery(['vehicles', 'editable', id], (database) =>
+    findEditableVehicle(database, id),
+  );
 }
 
 export function useSelectVehicleMutation(): UseMutationResult<void, Error, string> {

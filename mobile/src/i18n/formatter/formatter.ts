@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
+import type { UnitSettings } from '../../domain/unit-settings';
 import { createDateFormatter, type DateFormatter } from './date-formatter';
 import { createNumberFormatter, type NumberFormatter } from './number-formatter';
-import { createUnitFormatter, type UnitFormatter, type UnitSettings } from './unit-formatter';
+import { createUnitFormatter, type UnitFormatter } from './unit-formatter';
 
 /** Formats every number, amount, measurement and date that the app displays. */
 export interface Formatter extends NumberFormatter, UnitFormatter, DateFormatter {

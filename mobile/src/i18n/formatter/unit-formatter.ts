@@ -1,7 +1,8 @@
-import type { EntryKind, Settings } from '@tankwatt/contract';
+import type { EntryKind } from '@tankwatt/contract';
 import type { TFunction } from 'i18next';
 
 import { UNIT_PRICE_DECIMALS } from '../../domain/money';
+import type { UnitSettings } from '../../domain/unit-settings';
 import {
   getConsumptionUnit,
   getQuantityUnit,
@@ -12,8 +13,6 @@ import {
   toDisplayUnitPrice,
 } from '../../domain/units';
 import type { NumberFormatter } from './number-formatter';
-
-export type UnitSettings = Pick<Settings, 'distanceUnit' | 'volumeUnit' | 'consumptionUnit'>;
 
 /** Takes stored values (km, litres, kWh) and displays them in the user's units. */
 export interface UnitFormatter {
@@ -31,8 +30,8 @@ export interface UnitFormatter {
   formatQuantity: (storedQuantity: number, kind: EntryKind) => string;
   /** `€1.769/L` */
   formatUnitPrice: (storedUnitPrice: number, kind: EntryKind, maximumDecimals?: number) => string;
-  /** `€8.07`: the amount per 100 of the distance unit, without that unit. */
-  formatCostPer100: (costPer100Km: number) => string;
+  /** `€8.07`: the amount per 100 of the distance unit, without that unit. Null gives a dash. */
+  formatCostPer100: (costPer100Km: number | null) => string;
   /** `6.3 L/100 km` */
   formatConsumption: (quantityPer100Km: number, kind: EntryKind) => string;
 }
@@ -70,7 +69,7 @@ export function createUnitFormatter(
       return `${formatMoney(unitPrice, maximumDecimals)}/${getQuantityUnitLabel(kind)}`;
     },
     formatCostPer100: (costPer100Km) =>
-      formatMoney(toDisplayCostPer100(costPer100Km, distanceUnit)),
+      costPer100Km === null ? '—' : formatMoney(toDisplayCostPer100(costPer100Km, distanceUnit)),
     formatConsumption: (quantityPer100Km, kind) => {
       const unit = getConsumptionUnit(kind, consumptionUnit);
       const consumption = toDisplayConsumption(quantityPer100Km, unit);

@@ -1,0 +1,1 @@
+export { FuelTypesScreen as default } from '../../features/fuel-types/fuel-types-screen';

@@ -1,0 +1,1 @@
+export { FuelTypeEditorScreen as default } from '../../features/fuel-types/fuel-type-editor-screen';

@@ -1,0 +1,1 @@
+export { FirstVehicleScreen as default } from '../../features/onboarding/first-vehicle-screen';

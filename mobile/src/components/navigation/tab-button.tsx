@@ -1,0 +1,59 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme-provider';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+
+interface TabButtonProps {
+  icon: LucideIcon;
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({
+  icon: Icon,
+  label,
+  isSelected,
+  onPress,
+}: TabButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const backgroundColor = isSelected ? colors.accent.fill : colors.surface;
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <View style={[styles.indicator, { backgroundColor }]}>
+        <Icon size={22} color={isSelected ? colors.onAccent : colors.textSecondary} />
+      </View>
+      <Text
+        variant={isSelected ? 'labelSmallStrong' : 'labelSmall'}
+        isSecondary={!isSelected}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A long label takes width from its neighbour.
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '40%', alignItems: 'center', gap: SPACING.xs },
+  indicator: {
+    width: 52,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+  },
+});

@@ -1,0 +1,14 @@
+import { sql } from 'drizzle-orm';
+
+import type { Database } from '../../platform/database';
+import { initializeDatabase } from '../initialize-database';
+
+/** Returns the database to the state of a fresh install. Reads the table list, so it misses none. */
+export function eraseDatabase(database: Database): void {
+  const tables = database.all<{ name: string }>(sql`
+    select name from sqlite_master
+    where type = 'table' and name not glob 'sqlite_*' and name <> '__drizzle_migrations'
+  `);
+  for (const { name } of tables) database.run(sql`delete from ${sql.identifier(name)}`);
+  initializeDatabase(database);
+}
