@@ -1,0 +1,39 @@
+import { count, sql } from 'drizzle-orm';
+
+import { calculateCostPer100Km } from '../../domain/period-figures';
+import type { Database } from '../../platform/database';
+import { isNotDeleted } from '../records/record-tables';
+import { entries } from '../schema/entries';
+import { listVehicles } from '../vehicles/vehicles-repository';
+import { getCurrentOdometer } from './odometer-repository';
+
+export interface LifetimeFigures {
+  odometerKm: number;
+  costPer100Km: number | null;
+  totalCost: number;
+  entryCount: number;
+}
+
+/** Returns the figures of every vehicle by its id, archived vehicles included. */
+export function getLifetimeFigures(database: Database): Record<string, LifetimeFigures> {
+  const totals = database
+    .select({
+      vehicleId: entries.vehicleId,
+      totalCost: sql<number>`total(${entries.totalCost})`,
+      entryCount: count(),
+    })
+    .from(entries)
+    .where(isNotDeleted(entries))
+    .groupBy(entries.vehicleId)
+    .all();
+
+  return Object.fromEntries(
+    listVehicles(database).map((vehicle) => {
+      const { totalCost = 0, entryCount = 0 } =
+        totals.find(({ vehicleId }) => vehicleId === vehicle.id) ?? {};
+      const { odometerKm } = getCurrentOdometer(database, vehicle);
+      const costPer100Km = calculateCostPer100Km(totalCost, odometerKm - vehicle.startOdometer);
+      return [vehicle.id, { odometerKm, costPer100Km, totalCost, entryCount }];
+    }),
+  );
+}

@@ -1,0 +1,100 @@
+import { ENTRY_KINDS, type Vehicle } from '@tankwatt/contract';
+
+import {
+  calculateConsumptionTrend,
+  type ConsumptionTrend,
+  type DatedInterval,
+} from './consumption-trend';
+import {
+  addMonthsToMonth,
+  getIsoMonth,
+  getMonthRange,
+  isDateInRange,
+  type DateRange,
+  type IsoMonth,
+} from './dates';
+import {
+  calculateBreakEven,
+  calculateEnergySplit,
+  type BreakEven,
+  type EnergySplit,
+} from './energy-split';
+import { calculatePeriodFigures, type PeriodEntry, type PeriodFigures } from './period-figures';
+
+export const MAXIMUM_CHART_MONTH_COUNT = 6;
+
+/** Consecutive calendar months, oldest first. */
+export interface MonthlyPeriod {
+  months: IsoMonth[];
+  monthRanges: DateRange[];
+  range: DateRange;
+}
+
+interface SplitFigures extends PeriodFigures {
+  /** Null unless the vehicle is a REEV with an entry in the period. */
+  energySplit: EnergySplit | null;
+}
+
+export interface MonthFigures extends SplitFigures {
+  month: IsoMonth;
+}
+
+export interface VehicleFigures {
+  total: SplitFigures;
+  /** One element for each month of the period. */
+  monthly: MonthFigures[];
+  /** One element for each energy that has a full-to-full interval in the period. */
+  consumptionTrends: ConsumptionTrend[];
+  breakEven: BreakEven | null;
+  /** True when an entry of the period follows another entry. */
+  hasTwoEntries: boolean;
+}
+
+export function getMonthlyPeriod(lastMonth: IsoMonth, monthCount: number): MonthlyPeriod {
+  const firstMonth = addMonthsToMonth(lastMonth, 1 - monthCount);
+  const months = Array.from({ length: monthCount }, (_, index) =>
+    addMonthsToMonth(firstMonth, index),
+  );
+  const { startDate } = getMonthRange(firstMonth);
+  const { endDate } = getMonthRange(lastMonth);
+  return { months, monthRanges: months.map(getMonthRange), range: { startDate, endDate } };
+}
+
+/**
+ * `entries` are ordered oldest first, and include the readings on either side of `period`.
+ * `intervals` are those that end in `period`.
+ */
+export function calculateVehicleFigures(
+  vehicle: Vehicle,
+  entries: readonly PeriodEntry[],
+  intervals: readonly DatedInterval[],
+  period: MonthlyPeriod,
+): VehicleFigures {
+  const periodEntries = entries.filter((entry) => isDateInRange(entry.localDate, period.range));
+  const hasEarlierEntry = entries.some((entry) => entry.localDate < period.range.startDate);
+  return {
+    total: calculateSplitFigures(vehicle, entries, period.range),
+    monthly: period.monthRanges.map((range) => ({
+      ...calculateSplitFigures(vehicle, entries, range),
+      month: getIsoMonth(range.startDate),
+    })),
+    consumptionTrends: ENTRY_KINDS.flatMap(
+      (kind) => calculateConsumptionTrend(intervals, kind, period.monthRanges) ?? [],
+    ),
+    breakEven: calculateBreakEven(periodEntries, intervals),
+    hasTwoEntries: periodEntries.length >= (hasEarlierEntry ? 1 : 2),
+  };
+}
+
+function calculateSplitFigures(
+  vehicle: Vehicle,
+  entries: readonly PeriodEntry[],
+  range: DateRange,
+): SplitFigures {
+  const figures = calculatePeriodFigures(vehicle, entries, range);
+  const energySplit =
+    vehicle.kind === 'reev' && figures.entryCount > 0
+      ? calculateEnergySplit(vehicle, entries, range, figures.distanceKm)
+      : null;
+  return { ...figures, energySplit };
+}
