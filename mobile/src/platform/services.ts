@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use, type ComponentType, type Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
@@ -16,6 +17,7 @@ import type { TokenStore } from './token-store/token-store';
 /** Everything that the app needs from the device. An entry point passes it to `App`. */
 export interface Services {
   openDatabase: () => Promise<Database>;
+  queryClient: QueryClient;
   clock: Clock;
   generateId: () => string;
   deviceLocale: DeviceLocale;

@@ -1,0 +1,71 @@
+import { reloadAppAsync } from 'expo';
+import * as Haptics from 'expo-haptics';
+import * as Linking from 'expo-linking';
+import * as SplashScreen from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, I18nManager } from 'react-native';
+
+import { createExpoSystemUi } from './expo-system-ui';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(), openURL: jest.fn() }));
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: jest.fn(async () => true),
+  hide: jest.fn(),
+}));
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }));
+
+afterEach(() => jest.clearAllMocks());
+
+it('holds the splash screen from the start', () => {
+  createExpoSystemUi();
+
+  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalled();
+  expect(SplashScreen.hide).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['hideSplashScreen', [], SplashScreen.hide, []],
+  ['openSettings', [], Linking.openSettings, []],
+  ['openUrl', ['https://example.com'], Linking.openURL, ['https://example.com']],
+  ['playHaptic', ['success'], Haptics.notificationAsync, ['success']],
+  ['playHaptic', ['error'], Haptics.notificationAsync, ['error']],
+  ['playHaptic', ['impact'], Haptics.impactAsync, ['medium']],
+  ['playHaptic', ['selection'], Haptics.selectionAsync, []],
+  ['setRootBackgroundColor', ['#1b1a16'], setBackgroundColorAsync, ['#1b1a16']],
+])('forwards %s %j to Expo', async (methodName, methodArguments, expoFunction, expected) => {
+  await createExpoSystemUi()[methodName](...methodArguments);
+
+  expect(expoFunction).toHaveBeenCalledWith(...expected);
+});
+
+it.each([
+  ['system', 'unspecified'],
+  ['dark', 'dark'],
+] as const)('sets the %s theme as the colour scheme %s', (preference, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  createExpoSystemUi().setColorScheme(preference);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
+});
+
+it.each([
+  ['rtl', true],
+  ['ltr', false],
+] as const)('stores the direction %s and reloads', async (direction, expected) => {
+  const allowRtl = jest.spyOn(I18nManager, 'allowRTL');
+  const forceRtl = jest.spyOn(I18nManager, 'forceRTL');
+
+  await createExpoSystemUi().reloadWithLayoutDirection(direction);
+
+  expect(allowRtl).toHaveBeenCalledWith(expected);
+  expect(forceRtl).toHaveBeenCalledWith(expected);
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
