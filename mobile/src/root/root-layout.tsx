@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { OverlayProvider } from '../components/ui/overlay-provider';
+import { useSettings } from '../data/settings/settings-hooks';
+import { SettingsProvider } from '../data/settings/settings-provider';
+import { ReminderNotifications } from '../notifications/reminder-notifications';
+import { SyncProvider } from '../sync/sync-provider';
+import { AppearanceProviders } from './appearance-providers';
+import { RootStack } from './root-stack';
+
+export function RootLayout(): ReactElement {
+  return (
+    <SettingsProvider>
+      <StoredAppearanceProviders>
+        <SyncProvider>
+          <OverlayProvider>
+            <RootStack />
+            <ReminderNotifications />
+          </OverlayProvider>
+        </SyncProvider>
+      </StoredAppearanceProviders>
+    </SettingsProvider>
+  );
+}
+
+function StoredAppearanceProviders({ children }: { children: ReactNode }): ReactElement {
+  return <AppearanceProviders settings={useSettings()}>{children}</AppearanceProviders>;
+}
