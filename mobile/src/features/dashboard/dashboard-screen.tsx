@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ErrorState } from '../../components/ui/error-state';
+import { IconButton } from '../../components/ui/icon-button';
+import { TabScreen } from '../../components/ui/tab-screen';
+import { TextButton } from '../../components/ui/text-button';
+import { useShowSaveError } from '../../components/ui/use-show-save-error';
+import { AddFirstVehicleCard } from '../../components/vehicles/add-first-vehicle-card';
+import { VehicleSelector } from '../../components/vehicles/vehicle-selector';
+import {
+  useSelectVehicleMutation,
+  useVehicleSelectionQuery,
+} from '../../data/vehicles/vehicles-hooks';
+import type { ListedVehicle } from '../../data/vehicles/vehicles-repository';
+import { getIsoMonth } from '../../domain/dates';
+import { useFormatter } from '../../i18n/localization-provider';
+import { useServices } from '../../platform/services';
+import { useToday } from '../../platform/use-today';
+import { DashboardSkeleton } from './dashboard-skeleton';
+import { VehicleDashboard } from './vehicle-dashboard';
+
+export function DashboardScreen(): ReactElement {
+  const { formatMonth } = useFormatter();
+  const month = getIsoMonth(useToday());
+  const selectionQuery = useVehicleSelectionQuery();
+  const selection = selectionQuery.data;
+
+  function renderBody(): ReactElement {
+    if (selectionQuery.isPending) return <DashboardSkeleton />;
+    if (selectionQuery.isError) return <ErrorState onRetry={selectionQuery.refetch} />;
+    const { selectedVehicle } = selectionQuery.data;
+    if (selectedVehicle === null) return <NoVehicleState />;
+    return <VehicleDashboard key={selectedVehicle.id} vehicle={selectedVehicle} month={month} />;
+  }
+
+  return (
+    <TabScreen
+      title={formatMonth(month, 'long')}
+      actions={
+        selection?.selectedVehicle && (
+          <HeaderActions
+            vehicles={selection.activeVehicles}
+            selectedVehicleId={selection.selectedVehicle.id}
+          />
+        )
+      }
+    >
+      {renderBody()}
+    </TabScreen>
+  );
+}
+
+interface HeaderActionsProps {
+  vehicles: readonly ListedVehicle[];
+  selectedVehicleId: string;
+}
+
+function HeaderActions({ vehicles, selectedVehicleId }: HeaderActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const selectVehicleMutation = useSelectVehicleMutation();
+  const showSaveError = useShowSaveError();
+  return (
+    <>
+      <VehicleSelector
+        vehicles={vehicles}
+        selectedVehicleId={selectedVehicleId}
+        onSelect={(vehicleId) =>
+          selectVehicleMutation.mutate(vehicleId, { onError: showSaveError })
+        }
+        hasIcon
+        canAddVehicle
+      />
+      <IconButton
+        icon={CalendarDays}
+        accessibilityLabel={t('dashboard.openMaintenance')}
+        edge="end"
+        onPress={() => router.push('/maintenance')}
+      />
+    </>
+  );
+}
+
+function NoVehicleState(): ReactElement {
+  const { t } = useTranslation();
+  const hasServer = useServices().apiUrl !== null;
+  return (
+    <>
+      <AddFirstVehicleCard />
+      <View>
+        <TextButton label={t('dashboard.importHistory')} onPress={() => router.push('/import')} />
+        {hasServer && (
+          <TextButton
+            label={t('dashboard.signIn')}
+            onPress={() => router.push('/account/sign-in')}
+          />
+        )}
+      </View>
+    </>
+  );
+}
