@@ -1,0 +1,8 @@
+declare module '*.wasm' {
+  const assetUrl: string;
+  export default assetUrl;
+}
+
+declare module 'sql.js/dist/sql-wasm-browser.js' {
+  export { default } from 'sql.js';
+}
