@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Entry, FuelType, Reminder, ServiceRecord, Vehicle } from '@tankwatt/contract';
 import { drizzle } from 'drizzle-orm/sql-js';
 import { migrate } from 'drizzle-orm/sql-js/migrator';
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 
 import type { DataContext } from '../src/data/data-context';
 import { initializeDatabase } from '../src/data/initialize-database';
@@ -22,6 +22,7 @@ export interface SeedRecords {
 
 export interface TestDataContext extends DataContext {
   clock: FakeClock;
+  sqliteClient: SqlJsDatabase;
 }
 
 /** Stores `seed` as local records that have not been synchronized. */
@@ -38,9 +39,10 @@ export function seedRecords(database: Database, seed: SeedRecords): void {
 /** Opens an in-memory SQLite database with the app's migrations and built-in fuel types. */
 export async function createTestDataContext(seed: SeedRecords = {}): Promise<TestDataContext> {
   const sqlJs = await initSqlJs();
-  const database = drizzle(new sqlJs.Database());
+  const sqliteClient = new sqlJs.Database();
+  const database = drizzle(sqliteClient);
   migrate(database, { migrationsFolder: path.join(__dirname, '../src/data/migrations') });
   initializeDatabase(database);
   seedRecords(database, seed);
-  return { database, clock: createFakeClock(), generateId: randomUUID };
+  return { database, sqliteClient, clock: createFakeClock(), generateId: randomUUID };
 }

@@ -1,0 +1,14 @@
+export interface PhoneScreen {
+  viewport: { width: number; height: number };
+  insets: { top: number; bottom: number };
+}
+
+export const LARGE_PHONE: PhoneScreen = {
+  viewport: { width: 390, height: 844 },
+  insets: { top: 47, bottom: 34 },
+};
+
+export const SMALL_PHONE: PhoneScreen = {
+  viewport: { width: 320, height: 568 },
+  insets: { top: 20, bottom: 0 },
+};

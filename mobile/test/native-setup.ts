@@ -1,0 +1,39 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+// `require.context` exists only in Metro.
+jest.mock('../src/root/route-context', () => {
+  const { requireContext } = jest.requireActual('expo-router/internal/testing');
+  return { routeContext: requireContext(`${__dirname}/../src/app`) };
+});
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+  createURL: (path: string) => `tankwatt://${path}`,
+  addEventListener: () => ({ remove: () => {} }),
+}));
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// The measurements of FlashList's own jestSetup.js, which in 2.0.2 also makes FlashList undefined.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
+}));
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+
+// Query results reach components from a timer, outside the event that requested them.
+notifyManager.setNotifyFunction((notify) => act(notify));
