@@ -4,12 +4,12 @@ import { useSync } from './sync-provider';
 
 /** The returned function works offline and when signed out. No response is stored after it resolves. */
 export function useSignOut(): () => Promise<void> {
-  const { client, clearQueue } = useSync();
+  const { client } = useSync();
   const refreshSyncQueries = useRefreshSyncQueries();
 
   return async () => {
     if (client === null) return;
     await signOut(client);
-    await Promise.all([clearQueue(), refreshSyncQueries()]);
+    await refreshSyncQueries();
   };
 }

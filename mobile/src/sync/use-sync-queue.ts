@@ -1,14 +1,12 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { usePublishDataChange } from '../data/data-changes';
 import { useRefreshSyncQueries } from '../data/sync/sync-hooks';
-import { getSyncState } from '../data/sync/sync-state-repository';
+import { isSignedIn } from '../data/sync/sync-state-repository';
 import { useServices } from '../platform/services';
 import { ApiError } from './api/api-error';
 import { QUEUE_RETRY_OPTIONS } from './api/retry-policy';
 import type { SyncClient } from './sync-client';
-
-const SYNC_QUERY_KEY = ['sync'];
 
 export interface SyncQueue {
   /** `refused` is a failure that is not retried until the next request. */
@@ -17,14 +15,11 @@ export interface SyncQueue {
   error: Error | null;
   /** Starts a sync without waiting for a scheduled retry. Never rejects. */
   requestSync: () => Promise<void>;
-  /** Drops the scheduled retry and the last error. */
-  clearQueue: () => Promise<void>;
 }
 
 /** Runs the engine through react-query, which pauses it offline and retries it with backoff. */
 export function useSyncQueue(client: SyncClient | null): SyncQueue {
   const { crashReporter } = useServices();
-  const queryClient = useQueryClient();
   const publishDataChange = usePublishDataChange();
   const refreshSyncQueries = useRefreshSyncQueries();
 
@@ -42,9 +37,9 @@ export function useSyncQueue(client: SyncClient | null): SyncQueue {
     }
   }
 
-  const { refetch, fetchStatus, failureReason } = useQuery({
+  const { refetch, fetchStatus, failureReason } = useQuery<null, Error>({
     ...QUEUE_RETRY_OPTIONS,
-    queryKey: SYNC_QUERY_KEY,
+    queryKey: ['sync'],
     queryFn: runSync,
     enabled: false,
     // `refetch` replaces a scheduled retry only if the query has data.
@@ -60,10 +55,7 @@ export function useSyncQueue(client: SyncClient | null): SyncQueue {
     activity: getActivity(),
     error: failureReason,
     requestSync: async () => {
-      if (client !== null && getSyncState(client.database).sessionStatus === 'signedIn') {
-        await refetch();
-      }
+      if (client !== null && isSignedIn(client.database)) await refetch();
     },
-    clearQueue: () => queryClient.resetQueries({ queryKey: SYNC_QUERY_KEY }),
   };
 }

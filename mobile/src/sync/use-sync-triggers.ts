@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDataChangeListener } from '../data/data-changes';
 import { useDataContext } from '../data/data-provider';
 import { listPendingChanges } from '../data/sync/push-repository';
-import { getSyncState } from '../data/sync/sync-state-repository';
+import { isSignedIn } from '../data/sync/sync-state-repository';
 import { useServices } from '../platform/services';
 import { useForegroundListener } from '../platform/use-foreground-listener';
 
@@ -29,7 +29,7 @@ export function useSyncTriggers(requestSync: () => Promise<void>): void {
   useForegroundListener(() => void requestSync());
 
   useDataChangeListener((source) => {
-    if (source !== 'user' || getSyncState(database).sessionStatus !== 'signedIn') return;
+    if (source !== 'user' || !isSignedIn(database)) return;
     clearTimeout(debounceTimer.current);
     debounceTimer.current = setTimeout(() => {
       if (listPendingChanges(database, 1).length > 0) void requestSync();

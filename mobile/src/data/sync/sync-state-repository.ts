@@ -20,6 +20,10 @@ export function getSyncState(database: Database): SyncState {
   return state;
 }
 
+export function isSignedIn(database: Database): boolean {
+  return getSyncState(database).sessionStatus === 'signedIn';
+}
+
 export function updateSyncState(database: Database, changes: Partial<SyncState>): void {
   database
     .insert(syncState)

@@ -43,3 +43,7 @@ export function convertAxiosError({ response, message }: AxiosError): ApiError {
 export function isUnauthenticatedError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
 }
+
+export function isRefusedCodeError(error: unknown): boolean {
+  return error instanceof ApiError && ['invalidCode', 'codeExpired'].includes(error.code);
+}

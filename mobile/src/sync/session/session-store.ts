@@ -1,4 +1,4 @@
-import { getSyncState, updateSyncState } from '../../data/sync/sync-state-repository';
+import { isSignedIn, updateSyncState } from '../../data/sync/sync-state-repository';
 import type { SyncDependencies } from '../sync-dependencies';
 
 type SessionStores = Pick<SyncDependencies, 'database' | 'tokenStore'>;
@@ -12,7 +12,7 @@ export async function loadSessionToken({
   tokenStore,
 }: SessionStores): Promise<string | null> {
   const token = await tokenStore.getToken();
-  if (getSyncState(database).sessionStatus !== 'signedIn') return null;
+  if (!isSignedIn(database)) return null;
   if (token === null) updateSyncState(database, { sessionStatus: 'expired' });
   return token;
 }

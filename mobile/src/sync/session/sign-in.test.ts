@@ -1,9 +1,14 @@
 import { buildEntry, buildVehicle, SECOND_VEHICLE_ID, VEHICLE_ID } from '../../../test/builders';
-import { createDevice, dropResponse, forwardRequest } from '../../../test/sync-device';
+import { createDevice, dropResponse, forwardRequest, runInFlight } from '../../../test/sync-device';
 import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync-server';
 import { updateRecord, writeRecords } from '../../data/records/write-record';
 import { BUILT_IN_FUEL_TYPE_IDS } from '../../domain/built-in-fuel-types';
-import { loadMergePrompt, startSession, startSessionWithAccountData } from './sign-in';
+import {
+  loadMergePrompt,
+  needsMergePrompt,
+  startSession,
+  startSessionWithAccountData,
+} from './sign-in';
 import { signOut } from './sign-out';
 
 const server = setUpSyncServer();
@@ -50,14 +55,14 @@ describe('the merge prompt', () => {
     const emptyDevice = await createDevice(server.url);
     writeSetting(emptyDevice, 'currency', 'EUR');
 
-    expect(await loadMergePrompt(emptyDevice, session)).toBeNull();
+    expect(needsMergePrompt(emptyDevice.database, session)).toBe(false);
   });
 
   it('is shown for an edited built-in fuel type', async () => {
     const emptyDevice = await createDevice(server.url);
     updateRecord(emptyDevice, 'fuelType', BUILT_IN_FUEL_TYPE_IDS.ev, { defaultUnitPrice: 0.3 });
 
-    expect(await loadMergePrompt(emptyDevice, session)).not.toBeNull();
+    expect(needsMergePrompt(emptyDevice.database, session)).toBe(true);
   });
 });
 
@@ -103,11 +108,25 @@ describe('merging', () => {
 });
 
 describe("using only the account's data", () => {
+  let controller;
+
+  beforeEach(() => {
+    controller = new AbortController();
+  });
+
+  it('changes nothing when the user cancels during the download', async () => {
+    device.interceptRequests(runInFlight(() => controller.abort()));
+
+    await startSessionWithAccountData(device, session, controller.signal);
+
+    expect(listVehicleNames(device)).toEqual(['On phone']);
+  });
+
   it('replaces the local records and uploads none of them', async () => {
     const accountRecords = accountDevice.listAllRecords();
     updateRecord(device, 'fuelType', BUILT_IN_FUEL_TYPE_IDS.e85, { deleted: true });
 
-    await startSessionWithAccountData(device, session);
+    await startSessionWithAccountData(device, session, controller.signal);
     await syncInOrder(device, accountDevice);
 
     expect(device.listAllRecords()).toEqual(accountRecords);
@@ -124,7 +143,7 @@ describe("using only the account's data", () => {
     const localRecords = device.listAllRecords();
     device.interceptRequests(forwardRequest, dropResponse);
 
-    await expect(startSessionWithAccountData(device, session)).rejects.toThrow(
+    await expect(startSessionWithAccountData(device, session, controller.signal)).rejects.toThrow(
       'Connection dropped',
     );
 
@@ -139,7 +158,11 @@ describe('after a sign-out', () => {
   it('does not prompt for the same account', async () => {
     const nextSession = await server.createSession(session.account.email);
 
-    expect(await loadMergePrompt(accountDevice, nextSession)).toBeNull();
+    expect(needsMergePrompt(accountDevice.database, nextSession)).toBe(false);
+  });
+
+  it('prompts for a different account', async () => {
+    expect(needsMergePrompt(accountDevice.database, await server.createAccount())).toBe(true);
   });
 
   it('exchanges only what changed when the same account resumes', async () => {

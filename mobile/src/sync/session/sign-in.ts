@@ -19,20 +19,22 @@ export interface MergePrompt {
   previousOwnerEmail: string | null;
 }
 
-/** Returns null when there is nothing to ask: no local data, or data that the account owns. */
+/** False when there is no local data, or when the account already owns it. */
+export function needsMergePrompt(database: Database, session: Session): boolean {
+  return getSyncState(database).ownerAccountId !== session.account.id && hasLocalData(database);
+}
+
 export async function loadMergePrompt(
   { database, apiClient }: SyncDependencies,
   session: Session,
-): Promise<MergePrompt | null> {
-  const { ownerAccountId, ownerEmail } = getSyncState(database);
-  if (ownerAccountId === session.account.id || !hasLocalData(database)) return null;
+): Promise<MergePrompt> {
   return {
     account: await apiClient.getAccountSummary(session.token),
     localCounts: {
       vehicle: countLocalRecords(database, 'vehicle'),
       entry: countLocalRecords(database, 'entry'),
     },
-    previousOwnerEmail: ownerEmail,
+    previousOwnerEmail: getSyncState(database).ownerEmail,
   };
 }
 
@@ -45,12 +47,15 @@ export async function startSession(
   database.transaction((transaction) => storeAccount(transaction, session.account));
 }
 
-/** Stores `session` and replaces the local data. A failed download changes nothing. */
+/** Stores `session` and replaces the local data. A failed or aborted download changes nothing. */
 export async function startSessionWithAccountData(
   { database, clock, tokenStore, apiClient }: SyncDependencies,
   session: Session,
+  signal: AbortSignal,
 ): Promise<void> {
   const { changes, cursor } = await downloadAccount(apiClient, session.token);
+  if (signal.aborted) return;
+
   await tokenStore.setToken(session.token);
   database.transaction((transaction) => {
     storeAccount(transaction, session.account);
