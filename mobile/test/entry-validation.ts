@@ -48,6 +48,7 @@ export function validateEntryChanges(
     { ...initialInput, ...changes },
     {
       savedEntry,
+      defaultVehicle: vehicle,
       vehicles: [vehicle],
       fuelTypes,
       settings,

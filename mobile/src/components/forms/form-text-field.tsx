@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -14,6 +15,8 @@ export interface FormTextFieldProps<Values extends FieldValues, Output> extends 
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** The fields that are validated again when this one changes. */
+  dependentNames?: FieldPath<Values>[];
   /** Rewrites the text when the field loses focus. */
   formatOnBlur?: (text: string) => string;
 }
@@ -21,6 +24,7 @@ export interface FormTextFieldProps<Values extends FieldValues, Output> extends 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  dependentNames,
   formatOnBlur,
   onChangeText,
   onBlur,
@@ -29,7 +33,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   const {
     field: { ref, value, ...field },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentNames } });
 
   return (
     <TextField

@@ -4,19 +4,14 @@ import type { Database } from '../../platform/database';
 import { isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';
 import { fuelTypes } from '../schema/fuel-types';
-import { vehicles } from '../schema/vehicles';
-
-interface NamedRecord {
-  id: string;
-  name: string;
-}
+import { listVehicles, type ListedVehicle } from '../vehicles/vehicles-repository';
 
 export interface HistoryFilterOptions {
   hasEntries: boolean;
   /** Includes archived vehicles. */
-  vehicles: NamedRecord[];
+  vehicles: ListedVehicle[];
   /** The fuel types that entries use, deleted ones included. */
-  fuelTypes: NamedRecord[];
+  fuelTypes: { id: string; name: string }[];
 }
 
 export function getHistoryFilterOptions(database: Database): HistoryFilterOptions {
@@ -33,12 +28,7 @@ export function getHistoryFilterOptions(database: Database): HistoryFilterOption
 
   return {
     hasEntries: anyEntry !== undefined,
-    vehicles: database
-      .select({ id: vehicles.id, name: vehicles.name })
-      .from(vehicles)
-      .where(isNotDeleted(vehicles))
-      .orderBy(vehicles.archived, vehicles.createdAt)
-      .all(),
+    vehicles: listVehicles(database),
     fuelTypes: database
       .select({ id: fuelTypes.id, name: fuelTypes.name })
       .from(fuelTypes)

@@ -80,7 +80,7 @@ describe('History search', () => {
 });
 
 describe('getHistoryFilterOptions', () => {
-  it('lists archived vehicles last', async () => {
+  it('includes archived vehicles', async () => {
     const { database } = await createTestDataContext(SEED);
 
     const { vehicles } = getHistoryFilterOptions(database);

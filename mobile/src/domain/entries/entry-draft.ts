@@ -28,7 +28,7 @@ import {
   type ResolvedAmounts,
 } from './entry-amounts';
 import { isFreeCharge, type EntryInput, type EntryInputContext } from './entry-input';
-import { selectChains, selectFuelType, selectKind, selectVehicle } from './entry-selection';
+import { selectFuelType, selectKind, selectVehicle } from './entry-selection';
 
 /** An `EntryInput` with its defaults applied and its text read. It may be invalid. */
 export interface EntryDraft extends ResolvedAmounts {
@@ -87,13 +87,14 @@ function parseTypedAmounts(input: EntryInput, currency: string): Partial<Amounts
 }
 
 /** Text that still shows the saved reading gives that reading, which is more precise. */
-function parseReading(
+export function parseReading(
   chain: OdometerChain,
   input: EntryInput,
   context: EntryInputContext,
 ): number | null {
   const reading = parseNumberInput(input[chain], DISTANCE_INPUT);
-  if (reading === null || !selectChains(input, context).includes(chain)) return null;
+  const isHidden = chain === 'evOdometer' && selectVehicle(input, context).kind !== 'reev';
+  if (reading === null || isHidden) return null;
 
   const unit = context.settings.distanceUnit;
   const savedKm = context.savedEntry?.[chain] ?? null;

@@ -26,7 +26,8 @@ export interface EntryInput {
 export interface EntryInputContext {
   /** Null for a new entry. */
   savedEntry: Entry | null;
-  vehicles: readonly [Vehicle, ...Vehicle[]];
+  defaultVehicle: Vehicle;
+  vehicles: readonly Vehicle[];
   /** Most recently used first, deleted ones included. */
   fuelTypes: readonly FuelType[];
   settings: Pick<Settings, 'currency' | 'distanceUnit' | 'volumeUnit'>;

@@ -1,6 +1,6 @@
 import { buildEntry, buildFuelType, buildVehicle, VEHICLE_ID } from '../../../test/builders';
 import { createNewEntryInput, type EntryInputContext } from './entry-input';
-import { listFuelTypeOptions, selectChains, selectFuelType, selectKind } from './entry-selection';
+import { listChains, listFuelTypeOptions, selectFuelType, selectKind } from './entry-selection';
 
 const DELETED = buildFuelType({ name: 'E85', deleted: true });
 const DIESEL = buildFuelType({ name: 'Diesel' });
@@ -9,9 +9,11 @@ const HOME = buildFuelType({ name: 'Home', energy: 'electric' });
 const INPUT = createNewEntryInput(VEHICLE_ID, new Date(0));
 
 function createContext(vehicleOverrides = {}): EntryInputContext {
+  const vehicle = buildVehicle({ defaultFuelTypeId: PETROL.id, ...vehicleOverrides });
   return {
     savedEntry: null,
-    vehicles: [buildVehicle({ defaultFuelTypeId: PETROL.id, ...vehicleOverrides })],
+    defaultVehicle: vehicle,
+    vehicles: [vehicle],
     fuelTypes: [DELETED, DIESEL, HOME, PETROL],
     settings: { currency: 'EUR', distanceUnit: 'km', volumeUnit: 'L' },
   };
@@ -29,9 +31,9 @@ describe('selectKind', () => {
   });
 });
 
-describe('selectChains', () => {
+describe('listChains', () => {
   it('puts the electric odometer first for the charge of a REEV', () => {
-    const chains = selectChains({ ...INPUT, kind: 'charge' }, createContext({ kind: 'reev' }));
+    const chains = listChains(buildVehicle({ kind: 'reev' }), 'charge');
 
     expect(chains).toEqual(['evOdometer', 'odometer']);
   });
@@ -41,13 +43,13 @@ describe('listFuelTypeOptions', () => {
   it("lists the undeleted types of the kind's energy, the vehicle's default first", () => {
     const context = createContext();
 
-    expect(listFuelTypeOptions(context.vehicles[0], 'fuel', context)).toEqual([PETROL, DIESEL]);
+    expect(listFuelTypeOptions(context.defaultVehicle, 'fuel', context)).toEqual([PETROL, DIESEL]);
   });
 
   it('keeps the deleted type of the edited entry', () => {
     const context = { ...createContext(), savedEntry: buildEntry({ fuelTypeId: DELETED.id }) };
 
-    expect(listFuelTypeOptions(context.vehicles[0], 'fuel', context)).toContain(DELETED);
+    expect(listFuelTypeOptions(context.defaultVehicle, 'fuel', context)).toContain(DELETED);
   });
 });
 

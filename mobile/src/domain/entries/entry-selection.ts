@@ -8,8 +8,8 @@ import {
 } from '../vehicle-kinds';
 import type { EntryInput, EntryInputContext } from './entry-input';
 
-export function selectVehicle(input: EntryInput, { vehicles }: EntryInputContext): Vehicle {
-  return vehicles.find(({ id }) => id === input.vehicleId) ?? vehicles[0];
+export function selectVehicle(input: EntryInput, context: EntryInputContext): Vehicle {
+  return context.vehicles.find(({ id }) => id === input.vehicleId) ?? context.defaultVehicle;
 }
 
 /** Only a REEV has a choice, which starts at the kind of its default fuel type. */
@@ -22,11 +22,9 @@ export function selectKind(input: EntryInput, context: EntryInputContext): Entry
 }
 
 /** Returns the odometers that the form shows, the one for the entry's kind first. */
-export function selectChains(input: EntryInput, context: EntryInputContext): OdometerChain[] {
-  if (selectVehicle(input, context).kind !== 'reev') return ['odometer'];
-  return selectKind(input, context) === 'fuel'
-    ? ['odometer', 'evOdometer']
-    : ['evOdometer', 'odometer'];
+export function listChains(vehicle: Vehicle, kind: EntryKind): OdometerChain[] {
+  if (vehicle.kind !== 'reev') return ['odometer'];
+  return kind === 'fuel' ? ['odometer', 'evOdometer'] : ['evOdometer', 'odometer'];
 }
 
 /** Returns the selectable fuel types: the vehicle's default, then the most recently used. */

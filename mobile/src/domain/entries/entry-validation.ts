@@ -10,7 +10,7 @@ import {
 import { AMOUNT_FIELDS } from './entry-amounts';
 import { createEntryDraft, type EntryDraft } from './entry-draft';
 import type { EntryInput, EntryInputContext } from './entry-input';
-import { selectChains } from './entry-selection';
+import { listChains } from './entry-selection';
 
 export type EntryErrorCode =
   | 'required'
@@ -78,7 +78,7 @@ function validateReadings(
     else if (input.evOdometer.trim() === '') errors.evOdometer = 'readingRequired';
   }
 
-  for (const chain of selectChains(input, context)) {
+  for (const chain of listChains(vehicle, kind)) {
     const readingKm = readingsKm[chain];
     if (readingKm === null) {
       if (input[chain].trim() !== '') errors[chain] = 'notANumber';

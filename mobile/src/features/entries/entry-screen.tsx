@@ -1,0 +1,71 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/ui/button';
+import { EmptyState } from '../../components/ui/empty-state';
+import { ErrorState } from '../../components/ui/error-state';
+import { FormScreen } from '../../components/ui/form-screen';
+import { navigateBack } from '../../components/ui/navigation';
+import { Skeleton } from '../../components/ui/skeleton';
+import { AddFirstVehicleCard } from '../../components/vehicles/add-first-vehicle-card';
+import { useEntryFormQuery, type EntryFormData } from '../../data/entries/entry-hooks';
+import { useSettings } from '../../data/settings/settings-hooks';
+import { EntryForm } from './entry-form';
+
+const SKELETON_BLOCKS = [100, 48, 76, 92, 228].map((height) => ({ height }));
+
+type EntryRouteParams = { id?: string; vehicleId?: string };
+
+interface LoadedEntryScreenProps {
+  title: string;
+  params: EntryRouteParams;
+  data: EntryFormData;
+}
+
+/** Edits the entry of the `id` parameter, or without it adds one. */
+export function EntryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<EntryRouteParams>();
+  const { data, isError, refetch } = useEntryFormQuery(params.id ?? null);
+  const title = t(params.id === undefined ? 'common.addEntry' : 'entries.editTitle');
+
+  if (data !== undefined) return <LoadedEntryScreen title={title} params={params} data={data} />;
+  return (
+    <FormScreen title={title}>
+      {isError ? <ErrorState onRetry={refetch} /> : <Skeleton blocks={SKELETON_BLOCKS} />}
+    </FormScreen>
+  );
+}
+
+function LoadedEntryScreen({ title, params, data }: LoadedEntryScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  // A sync or deletion must not replace the entry under an open form.
+  const [savedEntry] = useState(data.entry);
+  const { vehicles, activeVehicles, selectedVehicle, fuelTypes } = data;
+  const vehicle =
+    params.id === undefined
+      ? (activeVehicles.find(({ id }) => id === params.vehicleId) ?? selectedVehicle)
+      : vehicles.find(({ id }) => id === savedEntry?.vehicleId);
+
+  if (vehicle) {
+    const inputContext = { savedEntry, defaultVehicle: vehicle, vehicles, fuelTypes, settings };
+    return <EntryForm title={title} inputContext={inputContext} />;
+  }
+  return (
+    <FormScreen title={title}>
+      {params.id === undefined ? (
+        <AddFirstVehicleCard />
+      ) : (
+        <EmptyState
+          illustration="search"
+          title={t('entries.notFoundTitle')}
+          message={t('entries.notFoundMessage')}
+        >
+          <Button label={t('common.back')} onPress={navigateBack} />
+        </EmptyState>
+      )}
+    </FormScreen>
+  );
+}

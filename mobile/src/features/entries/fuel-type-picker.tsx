@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../../components/ui/chip';
+import { ChipRow } from '../../components/ui/chip-row';
+import { FieldFrame } from '../../components/ui/field-frame';
+import { SelectSheet } from '../../components/ui/select-sheet';
+import { TextButton } from '../../components/ui/text-button';
+import {
+  listFuelTypeOptions,
+  selectFuelType,
+  selectKind,
+  selectVehicle,
+} from '../../domain/entries/entry-selection';
+import { ENERGY_BY_ENTRY_KIND } from '../../domain/vehicle-kinds';
+import { useFormatter } from '../../i18n/localization-provider';
+import { useEntryField, useEntryForm, useEntrySelector } from './entry-form-context';
+
+const CHIP_COUNT = 4;
+
+export function FuelTypePicker(): ReactElement {
+  const { t } = useTranslation();
+  const { formatUnitPrice } = useFormatter();
+  const { inputContext } = useEntryForm();
+  const { field, fieldState } = useEntryField('fuelTypeId');
+  const vehicle = useEntrySelector(selectVehicle);
+  const kind = useEntrySelector(selectKind);
+  const selectedFuelType = useEntrySelector(selectFuelType);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openFuelTypeForm(): void {
+    setIsSheetOpen(false);
+    router.push({ pathname: '/fuel-types/new', params: { energy: ENERGY_BY_ENTRY_KIND[kind] } });
+  }
+
+  if (selectedFuelType === null) {
+    return (
+      <FieldFrame label={t('common.fuelType')} error={fieldState.error?.message}>
+        <Chip icon={Plus} label={t('entries.addFuelType')} onPress={openFuelTypeForm} />
+      </FieldFrame>
+    );
+  }
+
+  const options = listFuelTypeOptions(vehicle, kind, inputContext);
+  const chipOptions =
+    options.indexOf(selectedFuelType) < CHIP_COUNT ? options : [selectedFuelType, ...options];
+
+  return (
+    <>
+      <ChipRow>
+        {chipOptions.slice(0, CHIP_COUNT).map(({ id, name }) => (
+          <Chip
+            key={id}
+            role="radio"
+            label={name}
+            accessibilityLabel={`${t('common.fuelType')}, ${name}`}
+            isSelected={id === selectedFuelType.id}
+            onPress={() => field.onChange(id)}
+          />
+        ))}
+        <Chip
+          label={t('entries.moreFuelTypes')}
+          trailingIcon={ChevronDown}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ChipRow>
+      <SelectSheet
+        isOpen={isSheetOpen}
+        title={t('common.fuelType')}
+        options={options.map(({ id, name, defaultUnitPrice }) => ({
+          value: id,
+          label: name,
+          description:
+            defaultUnitPrice === null ? undefined : formatUnitPrice(defaultUnitPrice, kind),
+        }))}
+        value={selectedFuelType.id}
+        onSelect={field.onChange}
+        onClose={() => setIsSheetOpen(false)}
+        footer={<TextButton label={t('entries.addFuelType')} onPress={openFuelTypeForm} />}
+      />
+    </>
+  );
+}

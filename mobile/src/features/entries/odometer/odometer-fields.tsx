@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Columns } from '../../../components/ui/columns';
+import { Text } from '../../../components/ui/text';
+import { listChains, selectKind, selectVehicle } from '../../../domain/entries/entry-selection';
+import { SPACING } from '../../../theme/metrics';
+import { useEntryForm, useEntrySelector } from '../entry-form-context';
+import { OdometerConflictBanner } from './odometer-conflict-banner';
+import { OdometerField } from './odometer-field';
+
+export function OdometerFields(): ReactElement {
+  const { t } = useTranslation();
+  const isNewEntry = useEntryForm().inputContext.savedEntry === null;
+  const vehicle = useEntrySelector(selectVehicle);
+  const chains = listChains(vehicle, useEntrySelector(selectKind));
+
+  return (
+    <View style={styles.fields}>
+      <Columns>
+        {chains.map((chain, index) => (
+          <OdometerField
+            key={chain}
+            chain={chain}
+            nextField={chains[index + 1] ?? 'quantity'}
+            autoFocus={isNewEntry && index === 0}
+          />
+        ))}
+      </Columns>
+      {chains.map((chain) => (
+        <OdometerConflictBanner key={chain} chain={chain} />
+      ))}
+      {vehicle.kind === 'reev' && (
+        <Text variant="labelSmall" isSecondary>
+          {t('entries.reevReadings')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: SPACING.sm } });
