@@ -40,6 +40,10 @@ export async function createServer(options: ServerOptions): Promise<ApiServer> {
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   server.decorateRequest('accountId', '');
+  // Shutdown waits for open connections, so a response that it overlaps must end its connection.
+  server.addHook('onSend', async (_request, reply) => {
+    if (!server.server.listening) reply.header('connection', 'close');
+  });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await registerIpRateLimits(server, context);
 
