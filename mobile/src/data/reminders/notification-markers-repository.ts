@@ -9,6 +9,18 @@ export function listNotificationMarkers(database: Database): NotificationMarker[
   return database.select().from(notificationMarkers).all();
 }
 
+export function findNotificationMarker(
+  database: Database,
+  reminderId: string,
+): NotificationMarker | null {
+  const [marker] = database
+    .select()
+    .from(notificationMarkers)
+    .where(eq(notificationMarkers.reminderId, reminderId))
+    .all();
+  return marker ?? null;
+}
+
 export function saveNotificationMarker(database: Database, marker: NotificationMarker): void {
   database
     .insert(notificationMarkers)

@@ -1,4 +1,4 @@
-import type { Reminder, Vehicle } from '@tankwatt/contract';
+import type { Reminder } from '@tankwatt/contract';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { ReminderStatus } from '../../domain/reminders/status';
@@ -7,11 +7,12 @@ import { useLocalMutation } from '../local-mutation';
 import { useLocalQuery } from '../local-query';
 import { findRecord } from '../records/record-store';
 import { createRecord, updateRecord, type RecordFields } from '../records/write-record';
+import { findNotificationMarker, type NotificationMarker } from './notification-markers-repository';
 import { completeReminder, undoReminderCompletion } from './reminder-completion';
 import { countDueReminders, listReminderStatuses } from './reminders-repository';
 import { getLatestReading } from './vehicle-progress';
 
-export type ReminderFields = RecordFields<'reminder'>;
+type ReminderFields = RecordFields<'reminder'>;
 
 /** A null `vehicleId` selects every vehicle. */
 export function useReminderStatusesQuery(
@@ -37,11 +38,20 @@ export function useReminderQuery(id: string | null): UseQueryResult<Reminder | n
   );
 }
 
-export function useLatestOdometerQuery(vehicle: Vehicle): UseQueryResult<number> {
-  return useLocalQuery(
-    ['reminders', 'latestOdometer', vehicle],
-    (database) => getLatestReading(database, vehicle).odometerKm,
+export function useNotificationMarkerQuery(
+  reminderId: string | null,
+): UseQueryResult<NotificationMarker | null> {
+  return useLocalQuery(['reminders', 'marker', reminderId], (database) =>
+    reminderId === null ? null : findNotificationMarker(database, reminderId),
   );
+}
+
+export function useLatestOdometerQuery(vehicleId: string): UseQueryResult<number> {
+  return useLocalQuery(['reminders', 'latestOdometer', vehicleId], (database) => {
+    const vehicle = findRecord(database, 'vehicle', vehicleId);
+    if (vehicle === null) throw new Error(`No vehicle record has id ${vehicleId}`);
+    return getLatestReading(database, vehicle).odometerKm;
+  });
 }
 
 export function useCreateReminderMutation(): UseMutationResult<string, Error, ReminderFields> {

@@ -1,5 +1,6 @@
 import type { ServiceRecord } from '@tankwatt/contract';
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -45,8 +46,10 @@ export function useServiceRecordsInRangeQuery(
 }
 
 export function useServiceTotalsQuery(vehicleId: string | null): UseQueryResult<ServiceTotals> {
-  return useLocalQuery(['serviceRecords', 'totals', vehicleId], (database) =>
-    getServiceTotals(database, vehicleId),
+  return useLocalQuery(
+    ['serviceRecords', 'totals', vehicleId],
+    (database) => getServiceTotals(database, vehicleId),
+    { keepsPreviousData: true },
   );
 }
 
@@ -61,6 +64,7 @@ export function useServiceHistoryQuery(
     queryFn: ({ pageParam }) => listServiceRecordPage(database, vehicleId, pageParam),
     initialPageParam: null as ServiceRecordCursor | null,
     getNextPageParam: (page) => (page.length === SERVICE_RECORD_PAGE_SIZE ? page.at(-1) : null),
+    placeholderData: keepPreviousData,
     select: ({ pages }) => pages.flat(),
   });
 }

@@ -1,18 +1,22 @@
-import type { Reminder } from '@tankwatt/contract';
+import type { DistanceUnit, Reminder } from '@tankwatt/contract';
 import { setHours } from 'date-fns/setHours';
 
 import { addDaysToDate, parseIsoDate, type IsoDate } from '../dates';
-import { compareDistances } from '../units';
+import { compareDistances, toStoredDistance } from '../units';
 
 export const DEFAULT_NOTICE_DAYS = 3;
-/** In the displayed unit: 500 km or 500 mi. */
-export const DEFAULT_NOTICE_DISTANCE = 500;
+const DEFAULT_NOTICE_DISTANCE = 500;
 const NOTIFICATION_HOUR = 9;
 
 export type ReminderSchedule = Pick<
   Reminder,
   'mode' | 'dueDate' | 'dueOdometer' | 'noticeDays' | 'noticeDistance'
 >;
+
+/** 500 km or 500 mi, so that the notice odometer is a round number in the displayed unit. */
+export function getDefaultNoticeKm(unit: DistanceUnit): number {
+  return toStoredDistance(DEFAULT_NOTICE_DISTANCE, unit);
+}
 
 /** Returns null when the mode does not use a date. */
 export function getDueDate(schedule: ReminderSchedule): IsoDate | null {

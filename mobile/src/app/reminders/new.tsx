@@ -1,0 +1,1 @@
+export { NewReminderScreen as default } from '../../features/maintenance/reminders/new-reminder-screen';

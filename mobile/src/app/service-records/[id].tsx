@@ -1,0 +1,1 @@
+export { EditServiceScreen as default } from '../../features/maintenance/service-records/edit-service-screen';

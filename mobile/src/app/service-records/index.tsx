@@ -1,0 +1,1 @@
+export { ServiceHistoryScreen as default } from '../../features/maintenance/service-records/service-history-screen';

@@ -1,0 +1,32 @@
+import { useRef, useState } from 'react';
+
+import { navigateBack } from '../../../components/ui/navigation';
+import { useShowSaveError } from '../../../components/ui/use-show-save-error';
+
+interface ClosingAction {
+  /** Runs `write` once, even on a double tap, and closes the screen unless it fails. */
+  closeAfter: (write: () => Promise<void>) => Promise<void>;
+  isClosing: boolean;
+}
+
+export function useClosingAction(): ClosingAction {
+  const showSaveError = useShowSaveError();
+  const [isClosing, setIsClosing] = useState(false);
+  const isLockedRef = useRef(false);
+
+  async function closeAfter(write: () => Promise<void>): Promise<void> {
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
+    setIsClosing(true);
+    try {
+      await write();
+      navigateBack();
+    } catch (error) {
+      isLockedRef.current = false;
+      setIsClosing(false);
+      showSaveError(error);
+    }
+  }
+
+  return { closeAfter, isClosing };
+}

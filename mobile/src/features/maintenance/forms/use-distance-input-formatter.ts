@@ -1,0 +1,14 @@
+import { useNumberInputFormatter } from '../../../components/forms/use-number-input-formatter';
+import { useSettings } from '../../../data/settings/settings-hooks';
+import { DISTANCE_INPUT } from '../../../domain/number-input';
+import { toDisplayDistance } from '../../../domain/units';
+
+/** Returns a function that gives the text of a distance field for a stored distance. */
+export function useDistanceInputFormatter(): (distanceKm: number | null) => string {
+  const { distanceUnit } = useSettings();
+  const formatNumberInput = useNumberInputFormatter();
+  return (distanceKm) =>
+    distanceKm === null
+      ? ''
+      : formatNumberInput(toDisplayDistance(distanceKm, distanceUnit), DISTANCE_INPUT);
+}

@@ -1,0 +1,46 @@
+import type { ServiceRecord, Vehicle } from '@tankwatt/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '../../../components/ui/row-group';
+import { Section } from '../../../components/ui/section';
+import type { IsoDate } from '../../../domain/dates';
+import type { ReminderStatus } from '../../../domain/reminders/status';
+import { useFormatter } from '../../../i18n/localization-provider';
+import { ServiceRecordRow } from '../service-records/service-record-row';
+import { ReminderRow } from './reminder-row';
+
+interface SelectedDaySectionProps {
+  date: IsoDate;
+  statuses: readonly ReminderStatus[];
+  serviceRecords: readonly ServiceRecord[];
+  vehicles: readonly Vehicle[];
+  onDone: (reminderId: string) => void;
+}
+
+export function SelectedDaySection({
+  date,
+  statuses,
+  serviceRecords,
+  vehicles,
+  onDone,
+}: SelectedDaySectionProps): ReactElement {
+  const { t } = useTranslation();
+  const title = useFormatter().formatDate(date, 'weekdayDayMonth');
+
+  if (statuses.length === 0 && serviceRecords.length === 0) {
+    return <Section title={title} caption={t('maintenance.calendar.emptyDay')} />;
+  }
+  return (
+    <Section title={title}>
+      <RowGroup dividerInset="tile">
+        {statuses.map((status) => (
+          <ReminderRow key={status.reminder.id} status={status} onDone={onDone} />
+        ))}
+        {serviceRecords.map((record) => (
+          <ServiceRecordRow key={record.id} record={record} vehicles={vehicles} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

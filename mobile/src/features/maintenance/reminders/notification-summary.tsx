@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useReminderTextContext } from '../../../components/reminders/use-reminder-text-context';
+import { Text } from '../../../components/ui/text';
+import {
+  useLatestOdometerQuery,
+  useNotificationMarkerQuery,
+} from '../../../data/reminders/reminders-hooks';
+import { useServices } from '../../../platform/services';
+import { formatNotificationSummary } from './notification-summary-text';
+import type { ReminderFormControl, ReminderFormSchema } from './reminder-form-schema';
+
+/** Lets the schema accept a form whose title is still empty. */
+const PLACEHOLDER_TITLE = '-';
+
+interface NotificationSummaryProps {
+  control: ReminderFormControl;
+  schema: ReminderFormSchema;
+  vehicleId: string;
+  /** Null for a new reminder. */
+  reminderId: string | null;
+}
+
+/** Says when the reminder in the form will notify, once its due values are valid. */
+export function NotificationSummary({
+  control,
+  schema,
+  vehicleId,
+  reminderId,
+}: NotificationSummaryProps): ReactElement | null {
+  const textContext = useReminderTextContext();
+  const now = useServices().clock.now();
+  const values = useWatch({ control });
+  const odometerKm = useLatestOdometerQuery(vehicleId).data;
+  const marker = useNotificationMarkerQuery(reminderId).data;
+
+  const schedule = schema.safeParse({ ...values, title: PLACEHOLDER_TITLE }).data;
+  if (schedule === undefined || odometerKm === undefined || marker === undefined) return null;
+
+  const isDelivered = marker !== null && (marker.deliveryTime ?? now) <= now;
+  const notifiedThresholdKey = isDelivered ? marker.thresholdKey : null;
+  return (
+    <Text variant="bodySmall" isSecondary>
+      {formatNotificationSummary(schedule, { now, odometerKm, notifiedThresholdKey }, textContext)}
+    </Text>
+  );
+}
