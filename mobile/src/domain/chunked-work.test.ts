@@ -1,4 +1,10 @@
-import { forEachInChunks, mapInChunks, scaleProgress } from './chunked-work';
+import {
+  forEachInChunks,
+  mapInChunks,
+  runToCompletion,
+  scaleProgress,
+  scaleWork,
+} from './chunked-work';
 
 const items = Array.from({ length: 1250 }, (_, index) => index);
 
@@ -34,5 +40,21 @@ describe('scaleProgress', () => {
     scaleProgress(onProgress, 0.5, 1)(0.5);
 
     expect(onProgress).toHaveBeenCalledWith(0.75);
+  });
+});
+
+function* countInTwoChunks() {
+  yield 0.5;
+  yield 1;
+  return 2;
+}
+
+describe('scaleWork', () => {
+  it('maps nested work onto its interval', () => {
+    expect([...scaleWork(countInTwoChunks(), 0.5, 1)]).toEqual([0.75, 1]);
+  });
+
+  it('returns the result of the nested work', () => {
+    expect(runToCompletion(scaleWork(countInTwoChunks(), 0.5, 1))).toBe(2);
   });
 });

@@ -68,3 +68,17 @@ export function scaleProgress(
 ): ProgressListener {
   return (progress) => onProgress?.(start + progress * (end - start));
 }
+
+/** The equivalent of `scaleProgress` for work that is nested with `yield*`. */
+export function* scaleWork<Result>(
+  work: ChunkedWork<Result>,
+  start: number,
+  end: number,
+): ChunkedWork<Result> {
+  let step = work.next();
+  while (!step.done) {
+    yield start + step.value * (end - start);
+    step = work.next();
+  }
+  return step.value;
+}
