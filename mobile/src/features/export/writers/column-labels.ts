@@ -1,0 +1,28 @@
+import type { TFunction } from 'i18next';
+
+import type { CsvColumn } from '../../../domain/tankwatt-csv';
+
+export function getColumnLabels(t: TFunction): Record<CsvColumn, string> {
+  return {
+    date: t('common.date'),
+    time: t('report.time'),
+    utcOffset: t('report.timeZone'),
+    vehicle: t('common.vehicle'),
+    fuelType: t('common.fuelType'),
+    odometer: t('common.odometer'),
+    evOdometer: t('common.electricOdometer'),
+    quantity: t('entries.quantity'),
+    unit: t('report.unit'),
+    unitPrice: t('report.unitPrice'),
+    totalCost: t('common.total'),
+    full: t('report.full'),
+    missedPrevious: t('report.missedPrevious'),
+    note: t('common.note'),
+    fuelTypeTotal: t('report.fuelTypeTotal'),
+    grandTotal: t('report.grandTotal'),
+  };
+}
+
+export function appendUnit(label: string, unit: string): string {
+  return `${label} (${unit})`;
+}

@@ -1,0 +1,4 @@
+declare module 'exceljs/dist/exceljs.bare.min.js' {
+  const excelJs: typeof import('exceljs');
+  export default excelJs;
+}
