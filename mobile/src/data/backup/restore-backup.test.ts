@@ -145,6 +145,20 @@ describe('previewRestore', () => {
     expect(preview.actionCounts).toEqual({ ...NO_ACTIONS, ...expected });
   });
 
+  it.each([
+    { deviceEntries: [entry], expected: { backupCurrency: 'THB', deviceCurrency: 'EUR' } },
+    { deviceEntries: [], expected: null },
+  ])(
+    'names a different currency only when the device keeps its own: $expected',
+    async ({ deviceEntries, expected }) => {
+      const context = await createTestDataContext({ entries: deviceEntries });
+      writeRecords(context, 'setting', buildSettingRecords({ currency: 'EUR' }));
+      const backup = buildBackup({ setting: buildSettingRecords({ currency: 'THB' }) });
+
+      expect(previewRestore(context.database, backup).currencyMismatch).toEqual(expected);
+    },
+  );
+
   it('finds nothing to change in a backup that was just restored', async () => {
     const context = await createTestDataContext({ entries: [tombstone] });
     const backup = buildBackup({
@@ -157,6 +171,7 @@ describe('previewRestore', () => {
     expect(previewRestore(context.database, backup)).toEqual({
       actionCounts: NO_ACTIONS,
       changesSettings: false,
+      currencyMismatch: null,
     });
   });
 });

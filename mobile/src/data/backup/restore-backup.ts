@@ -18,9 +18,11 @@ export interface RestorePreview {
   actionCounts: Record<VisibleRestoreAction, number>;
   /** True when at least one of the backup's settings replaces the device's. */
   changesSettings: boolean;
+  /** Set when the device keeps a currency that differs from the backup's. */
+  currencyMismatch: { backupCurrency: string; deviceCurrency: string } | null;
 }
 
-const MERGED_RECORD_TYPES = RECORD_TYPES.filter((type) => type !== 'setting');
+const MERGED_RECORD_TYPES: RecordType[] = RECORD_TYPES.filter((type) => type !== 'setting');
 
 /** The sync rule (newer wins, the stored copy wins a tie), except that a deletion is undone. */
 function selectAction(backedUp: RecordVersion, stored: RecordVersion | undefined): RestoreAction {
@@ -64,13 +66,27 @@ function listSettingsToApply(database: Database, backup: Backup): RecordByType['
   );
 }
 
+function findCurrencyMismatch(
+  database: Database,
+  backup: Backup,
+): RestorePreview['currencyMismatch'] {
+  const backupCurrency = backup.records.setting.find(({ id }) => id === 'currency')?.value;
+  const deviceCurrency = findRecord(database, 'setting', 'currency')?.value;
+  if (!backupCurrency || !deviceCurrency || backupCurrency === deviceCurrency) return null;
+  return hasEntries(database) ? { backupCurrency, deviceCurrency } : null;
+}
+
 export function previewRestore(database: Database, backup: Backup): RestorePreview {
   const actionCounts = { add: 0, update: 0, undelete: 0, delete: 0 };
   for (const type of MERGED_RECORD_TYPES) {
     const groups = groupRecordsByAction(database, backup, type);
     for (const action of VISIBLE_RESTORE_ACTIONS) actionCounts[action] += groups[action].length;
   }
-  return { actionCounts, changesSettings: listSettingsToApply(database, backup).length > 0 };
+  return {
+    actionCounts,
+    changesSettings: listSettingsToApply(database, backup).length > 0,
+    currencyMismatch: findCurrencyMismatch(database, backup),
+  };
 }
 
 /**
