@@ -49,6 +49,12 @@ const WEB_BRANCH = {
   message: 'Browser behaviour belongs to a service in mobile/dev.',
 };
 
+/** Covers the text in toasts and option lists, which eslint-plugin-i18next sees only inside JSX. */
+const UNTRANSLATED_PROPERTY = {
+  selector: 'Property[key.name=/^(label|message|subtitle|title)$/] > Literal.value[value=/^[A-Z]/]',
+  message: 'Translate the text with t().',
+};
+
 const HERMES_MESSAGE = 'Hermes does not implement it on both platforms.';
 const MISSING_IN_HERMES = [
   ...[
@@ -123,7 +129,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: [`${SOURCE}/theme/**/*.{ts,tsx}`],
+    files: [`${SOURCE}/theme/**/*.ts`],
     rules: { 'no-restricted-syntax': ['error', WEB_BRANCH] },
   },
   {
@@ -131,10 +137,13 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     plugins: { i18next },
     rules: {
+      'no-restricted-syntax': ['error', WEB_BRANCH, COLOR_LITERAL, UNTRANSLATED_PROPERTY],
       'i18next/no-literal-string': [
         'error',
         {
           mode: 'jsx-only',
+          // Their arguments are keys and option names.
+          callees: { exclude: ['t', '(format|get|render|set)\\w+', 'includes'] },
           'jsx-attributes': {
             include: [
               '(aria-)?label',
@@ -145,6 +154,10 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['mobile/dev/index.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
     files: TEST_FILES.map((pattern) => [pattern, '**/*.{ts,tsx}']),

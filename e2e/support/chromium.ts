@@ -6,17 +6,18 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidatePaths = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidatePaths = configuredPath
+    ? [configuredPath]
     : EXECUTABLE_NAMES.flatMap((name) =>
-        PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+        directories.map((directory) => path.join(directory, name)),
       );
 
   const executablePath = candidatePaths.find((candidatePath) => existsSync(candidatePath));
   if (executablePath === undefined) {
     throw new Error(
-      `Chromium was not found ${CHROMIUM_PATH ? `at ${CHROMIUM_PATH}` : 'on PATH'}. Install it, or set CHROMIUM_PATH to its executable.`,
+      `Chromium was not found ${configuredPath ? `at ${configuredPath}` : 'on PATH'}. Install it, or set CHROMIUM_PATH to its executable.`,
     );
   }
   return executablePath;
