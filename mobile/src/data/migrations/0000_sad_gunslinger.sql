@@ -38,6 +38,15 @@ CREATE INDEX `entries_with_ev_odometer` ON `entries` (`vehicle_id`,`instant_ms`)
 CREATE INDEX `entries_full` ON `entries` (`vehicle_id`,`kind`,`instant_ms`) WHERE deleted = 0 and is_full = 1;--> statement-breakpoint
 CREATE INDEX `entries_dirty` ON `entries` (`id`) WHERE dirty = 1;--> statement-breakpoint
 CREATE INDEX `entries_tombstones` ON `entries` (`updated_at`) WHERE deleted = 1;--> statement-breakpoint
+CREATE TABLE `feedback_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`text` text NOT NULL,
+	`contact` text,
+	`created_at` text NOT NULL,
+	`state` text NOT NULL,
+	`error` text
+);
+--> statement-breakpoint
 CREATE TABLE `fuel_types` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
