@@ -16,6 +16,8 @@ import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme-provider';
 
 const { codeLength } = AUTH_LIMITS;
+/** Digits run left to right in every language. */
+const DIGIT_DIRECTION = { direction: 'ltr' } as const;
 
 interface CodeFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -64,7 +66,7 @@ export function CodeField<Values extends FieldValues, Output>({
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />
-        <View aria-hidden style={styles.boxes}>
+        <View aria-hidden style={[styles.boxes, DIGIT_DIRECTION]}>
           {Array.from({ length: codeLength }, (_, index) => (
             <View
               key={index}
@@ -89,7 +91,6 @@ export function CodeField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   input: { outlineStyle: 'solid', outlineWidth: 0 },
-  // Digits run left to right in every language.
-  boxes: { direction: 'ltr', flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'none' },
+  boxes: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'none' },
   box: { flex: 1, minHeight: 60, justifyContent: 'center', paddingHorizontal: 0 },
 });
