@@ -6,6 +6,7 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme-provider';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
+import { useIsCompactScreen } from '../ui/use-is-compact-screen';
 
 interface TabButtonProps {
   icon: LucideIcon;
@@ -22,13 +23,15 @@ export function TabButton({
 }: TabButtonProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = isSelected ? colors.accent.fill : colors.surface;
+  // On a compact screen a long label takes width from its neighbour.
+  const minWidth = useIsCompactScreen() ? '40%' : '50%';
   return (
     <Touchable
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, { minWidth }]}
     >
       <View style={[styles.indicator, { backgroundColor }]}>
         <Icon size={22} color={isSelected ? colors.onAccent : colors.textSecondary} />
@@ -47,8 +50,7 @@ export function TabButton({
 }
 
 const styles = StyleSheet.create({
-  // A long label takes width from its neighbour.
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '40%', alignItems: 'center', gap: SPACING.xs },
+  button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   indicator: {
     width: 52,
     height: 32,

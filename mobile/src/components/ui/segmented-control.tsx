@@ -19,26 +19,28 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const minWidth = `${Math.floor(80 / options.length)}%` as const;
+  const minWidth = `${Math.floor(99 / options.length)}%` as const;
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.row}>
       {options.map((option) => (
-        <Chip
-          key={option.value}
-          role="radio"
-          label={option.label}
-          icon={option.icon}
-          isSelected={option.value === value}
-          isDisabled={option.isDisabled}
-          onPress={() => onChange(option.value)}
-          style={[styles.segment, { minWidth }]}
-        />
+        <View key={option.value} style={[styles.cell, { minWidth }]}>
+          <Chip
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            isSelected={option.value === value}
+            isDisabled={option.isDisabled}
+            onPress={() => onChange(option.value)}
+            style={styles.chip}
+          />
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  segment: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
+  chip: { paddingHorizontal: SPACING.sm },
 });

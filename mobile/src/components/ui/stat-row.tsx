@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_SCREEN_WIDTH, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme-provider';
 import { Text } from './text';
+import { useIsCompactScreen } from './use-is-compact-screen';
 
 const DIVIDER_WIDTH = 1;
 
@@ -14,22 +15,24 @@ interface StatRowProps {
 /** Labelled figures side by side, for use inside a `Card`. They wrap instead of truncating. */
 export function StatRow({ stats }: StatRowProps): ReactElement {
   const { colors } = useTheme();
-  const valueVariant =
-    useWindowDimensions().width < COMPACT_SCREEN_WIDTH ? 'titleMedium' : 'titleLarge';
+  const isCompact = useIsCompactScreen();
+  const paddingStart = isCompact ? SPACING.sm : SPACING.md;
+  // Moves the divider of each line's first figure outside the clipped area.
+  const marginStart = -(paddingStart + DIVIDER_WIDTH);
   return (
     <View style={styles.clip}>
-      <View style={styles.row}>
+      <View style={[styles.row, { marginStart }]}>
         {stats.map(({ label, value }) => (
           <View
             key={label}
             accessible
             aria-label={`${label}, ${value}`}
-            style={[styles.stat, { borderColor: colors.divider }]}
+            style={[styles.stat, { paddingStart, borderColor: colors.divider }]}
           >
             <Text variant="bodySmall" isSecondary>
               {label}
             </Text>
-            <Text variant={valueVariant}>{value}</Text>
+            <Text variant={isCompact ? 'titleMedium' : 'titleLarge'}>{value}</Text>
           </View>
         ))}
       </View>
@@ -38,14 +41,12 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The negative margin moves the divider of each line's first figure outside the clipped area.
   clip: { overflow: 'hidden' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.sm,
+    columnGap: 6,
     rowGap: SPACING.md,
-    marginStart: -(SPACING.md + DIVIDER_WIDTH),
   },
-  stat: { flexGrow: 1, flexShrink: 1, paddingStart: SPACING.md, borderStartWidth: DIVIDER_WIDTH },
+  stat: { flexGrow: 1, flexShrink: 1, borderStartWidth: DIVIDER_WIDTH },
 });

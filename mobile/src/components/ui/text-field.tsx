@@ -41,7 +41,10 @@ export function TextField({
   const Input = use(InsideSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
   const variant = isLarge ? 'displaySmall' : 'input';
-  const appearance = useTextInputAppearance(inputProps.multiline ? 'bodyLarge' : variant);
+  const showsPlaceholder = inputProps.placeholder !== undefined && !inputProps.value && !isLarge;
+  const appearance = useTextInputAppearance(
+    inputProps.multiline || showsPlaceholder ? 'bodyLarge' : variant,
+  );
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>

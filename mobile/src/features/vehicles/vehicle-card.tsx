@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Car } from '../../components/illustrations/car';
 import { Badge } from '../../components/ui/badge';
@@ -8,12 +8,15 @@ import { Card } from '../../components/ui/card';
 import { Divider } from '../../components/ui/divider';
 import { StatRow } from '../../components/ui/stat-row';
 import { Text } from '../../components/ui/text';
+import { useIsCompactScreen } from '../../components/ui/use-is-compact-screen';
 import { VEHICLE_KIND_APPEARANCE } from '../../components/vehicles/vehicle-kind-appearance';
 import type { LifetimeFigures } from '../../data/figures/lifetime-repository';
 import type { ListedVehicle } from '../../data/vehicles/vehicles-repository';
 import { useFormatter } from '../../i18n/localization-provider';
-import { COMPACT_SCREEN_WIDTH, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { VehicleActions } from './vehicle-actions';
+
+const MAXIMUM_NAME_LENGTH_BESIDE_CAR = 16;
 
 interface VehicleCardProps {
   vehicle: ListedVehicle;
@@ -23,15 +26,20 @@ interface VehicleCardProps {
 export function VehicleCard({ vehicle, figures }: VehicleCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const carWidth = useWindowDimensions().width < COMPACT_SCREEN_WIDTH ? 100 : 136;
+  const carWidth = useIsCompactScreen() ? 100 : 136;
+  const isLongName = vehicle.name.length > MAXIMUM_NAME_LENGTH_BESIDE_CAR;
+  const heading = (
+    <Text role="heading" variant="titleLarge">
+      {vehicle.name}
+    </Text>
+  );
 
   return (
     <Card style={styles.card}>
+      {isLongName && heading}
       <View style={styles.header}>
         <View style={styles.identity}>
-          <Text role="heading" variant="titleLarge">
-            {vehicle.name}
-          </Text>
+          {!isLongName && heading}
           <Text variant="bodySmall" isSecondary>
             {formatter.formatDistance(figures.odometerKm)}
           </Text>
