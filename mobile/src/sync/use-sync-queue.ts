@@ -13,7 +13,7 @@ export interface SyncQueue {
   activity: 'idle' | 'syncing' | 'retrying' | 'refused';
   /** The cause of `retrying` or `refused`. */
   error: Error | null;
-  /** Starts a sync without waiting for a scheduled retry. Never rejects. */
+  /** Starts a sync without waiting for a scheduled retry. A failure sets `error`. */
   requestSync: () => Promise<void>;
 }
 

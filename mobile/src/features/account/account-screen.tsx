@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Illustration } from '../../components/illustrations/illustration';
 import { Button } from '../../components/ui/button';
 import { ErrorState } from '../../components/ui/error-state';
 import { Skeleton } from '../../components/ui/skeleton';
@@ -17,7 +18,7 @@ import { SignedOutCard } from './overview/signed-out-card';
 import { SyncProblemBanner } from './overview/sync-problem-banner';
 import { SyncStatusGroup } from './overview/sync-status-group';
 
-const SKELETON_BLOCKS = [{ height: 176 }, { height: 52 }, { height: 113 }];
+const SKELETON_BLOCKS = [{ height: 144 }, { height: 176 }, { height: 52 }, { height: 113 }];
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ function AccountOverview({ overview }: { overview: SyncOverview }): ReactElement
   if (status === 'expired') return <ExpiredSessionCard overview={overview} />;
   return (
     <>
+      <Illustration name="cloud" />
       <SyncStatusGroup overview={overview} />
       <SyncProblemBanner status={status} />
       <Button

@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { useShowToast } from '../../components/ui/toast-provider';
 import { useRefreshSyncQueries } from '../../data/sync/sync-hooks';
+import { isWrongPasswordError } from '../../sync/api/api-error';
 import { deleteAccount } from '../../sync/session/sign-out';
 import { useSyncClient } from '../../sync/sync-provider';
 import { AccountFormScreen } from './forms/account-form-screen';
@@ -31,12 +32,19 @@ function DeleteAccountForm(): ReactElement {
   const showToast = useShowToast();
   const schema = z.object({ password: createPasswordSchema(t) });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { password: '' } });
-  const request = useAccountRequest(async ({ password }: DeleteAccountRequest) => {
-    // A 401 changes the session too.
-    await deleteAccount(client, password).finally(refreshSyncQueries);
-    showToast({ message: t('account.delete.toast') });
-    router.dismissTo('/account');
-  });
+  const request = useAccountRequest(
+    async ({ password }: DeleteAccountRequest) => {
+      // A 401 changes the session too.
+      await deleteAccount(client, password).finally(refreshSyncQueries);
+      showToast({ message: t('account.delete.toast') });
+      router.dismissTo('/account');
+    },
+    (error) => {
+      if (isWrongPasswordError(error)) {
+        form.setError('password', { message: t('account.delete.wrongPassword') });
+      }
+    },
+  );
   const submit = form.handleSubmit(request.send);
 
   return (
@@ -45,7 +53,7 @@ function DeleteAccountForm(): ReactElement {
       message={t('account.delete.message')}
       submitLabel={t('account.delete.action')}
       isDestructive
-      request={request}
+      request={isWrongPasswordError(request.error) ? { ...request, error: null } : request}
       onSubmit={submit}
     >
       <PasswordField control={form.control} name="password" returnKeyType="done" />

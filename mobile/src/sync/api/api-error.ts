@@ -47,3 +47,7 @@ export function isUnauthenticatedError(error: unknown): boolean {
 export function isRefusedCodeError(error: unknown): boolean {
   return error instanceof ApiError && ['invalidCode', 'codeExpired'].includes(error.code);
 }
+
+export function isWrongPasswordError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'invalidCredentials';
+}

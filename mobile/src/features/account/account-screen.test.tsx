@@ -1,0 +1,92 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { fillField, pressButton, renderSignedInApp } from '../../../test/account-screens';
+import { buildEntry, VEHICLE_ID } from '../../../test/builders';
+import { createFakeNetworkStatus } from '../../../test/fake-network-status';
+import { createFakeTokenStore } from '../../../test/fake-token-store';
+import { renderApp } from '../../../test/render-app';
+import { setUpSyncServer } from '../../../test/sync-server';
+import { findRecord } from '../../data/records/record-store';
+
+const server = setUpSyncServer();
+
+it('explains that a build without a server cannot sign in', async () => {
+  await renderApp({ route: '/account/sign-in' });
+
+  expect(await screen.findByText("Sync isn't available")).toBeOnTheScreen();
+});
+
+it('shows the time of the last sync', async () => {
+  await renderSignedInApp(server);
+
+  expect(await screen.findByLabelText('Last sync, Today, 09:41')).toBeOnTheScreen();
+});
+
+it('counts the pending changes while offline', async () => {
+  await renderSignedInApp(server, { services: { networkStatus: createFakeNetworkStatus(false) } });
+
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  // One vehicle and seven settings.
+  expect(screen.getByLabelText('Changes waiting, 8')).toBeOnTheScreen();
+});
+
+it('translates a refusal by its code', async () => {
+  await renderSignedInApp(server, { services: { apiUrl: `${server.url}/unknown` } });
+
+  expect(await screen.findByText("Couldn't sync")).toBeOnTheScreen();
+  expect(screen.getByText(/The server doesn't offer this/)).toBeOnTheScreen();
+});
+
+it("shows the server's message for a rejected record and opens its form", async () => {
+  const { user } = await renderSignedInApp(server, { entries: [buildEntry({ quantity: 501 })] });
+
+  await pressButton(user, /at most 500 L/);
+
+  expect(await screen.findByDisplayValue('501')).toBeOnTheScreen();
+});
+
+it('offers to sign in with the same address after a 401', async () => {
+  const tokenStore = createFakeTokenStore('revoked-token');
+  const { user, session } = await renderSignedInApp(server, { services: { tokenStore } });
+  await screen.findByText('You were signed out');
+
+  await pressButton(user, 'Sign in');
+
+  expect(await screen.findByDisplayValue(session.account.email)).toBeOnTheScreen();
+});
+
+it('signs out while offline and keeps the local data', async () => {
+  const { user, database, networkStatus } = await renderSignedInApp(server);
+  await screen.findByText('Synced just now');
+  act(() => networkStatus.setOnline(false));
+
+  await pressButton(user, 'Sign out');
+
+  expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
+  expect(findRecord(database, 'vehicle', VEHICLE_ID)).not.toBeNull();
+});
+
+describe('Delete account', () => {
+  async function submitDeletion(user, password) {
+    await pressButton(user, 'Delete account');
+    await fillField(user, 'Password', password);
+    await pressButton(user, 'Delete account');
+  }
+
+  it('refuses a wrong password and stays signed in', async () => {
+    const { user, tokenStore, session } = await renderSignedInApp(server);
+
+    await submitDeletion(user, 'wrong password');
+
+    expect(await screen.findByText(/password isn't right/)).toBeOnTheScreen();
+    expect(await tokenStore.getToken()).toBe(session.token);
+  });
+
+  it('returns to the signed-out screen', async () => {
+    const { user, session } = await renderSignedInApp(server);
+
+    await submitDeletion(user, session.password);
+
+    expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
+  });
+});

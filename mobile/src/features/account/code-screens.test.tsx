@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { generateEmail } from '../../../../server/test/test-accounts';
+import { fillField, pressButton, submitCredentials } from '../../../test/account-screens';
+import { renderApp } from '../../../test/render-app';
+import { setUpSyncServer } from '../../../test/sync-server';
+import { createApiClient } from '../../sync/api/api-client';
+
+const server = setUpSyncServer();
+
+function renderAccount() {
+  return renderApp({ route: '/account', vehicles: [], services: { apiUrl: server.url } });
+}
+
+async function startSignUp(password = 'correct horse') {
+  const email = generateEmail();
+  const app = await renderAccount();
+  await pressButton(app.user, 'Create account');
+  await submitCredentials(app.user, { email, password }, 'Create account');
+  return { ...app, email };
+}
+
+async function readMailedCode(email) {
+  await screen.findByText('Check your email');
+  return server.getLatestCode(email);
+}
+
+it('refuses a password shorter than 8 characters', async () => {
+  await startSignUp('short');
+
+  expect(await screen.findByRole('alert', { name: 'Use at least 8 characters' })).toBeOnTheScreen();
+});
+
+it('signs in as soon as the mailed code is pasted, even with spaces', async () => {
+  const { user, email } = await startSignUp();
+  const code = await readMailedCode(email);
+
+  await fillField(user, 'Code', ` ${code.slice(0, 3)} ${code.slice(3)}`);
+
+  expect(await screen.findByText('Synced just now')).toBeOnTheScreen();
+});
+
+it('clears a wrong code and says so', async () => {
+  const { user, email } = await startSignUp();
+  const code = await readMailedCode(email);
+
+  await fillField(user, 'Code', code === '000000' ? '111111' : '000000');
+
+  expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+});
+
+it('sends a new code after the countdown', async () => {
+  const { user, email, clock } = await startSignUp();
+  await screen.findByText('You can ask for a new code in 45 seconds');
+
+  clock.setTime('2027-03-22T09:41:45Z');
+  await pressButton(user, 'Send a new code');
+
+  await screen.findByText('New code sent');
+  expect(server.getMessages(email)).toHaveLength(2);
+});
+
+it('replaces a forgotten password and signs in', async () => {
+  const { account } = await server.createAccount();
+  const { user } = await renderAccount();
+  await pressButton(user, 'Sign in');
+  await fillField(user, 'Email', account.email);
+  await pressButton(user, 'Forgot your password?');
+  await pressButton(user, 'Send code');
+
+  await fillField(user, 'Code', await readMailedCode(account.email));
+  await fillField(user, 'New password', 'a new password');
+  await pressButton(user, 'Set new password');
+
+  expect(await screen.findByText('Synced just now')).toBeOnTheScreen();
+  const credentials = { email: account.email, password: 'a new password' };
+  expect(await createApiClient(server.url).signIn(credentials)).toMatchObject({ account });
+});
