@@ -16,6 +16,7 @@ const TYPE_SCALE = {
   headline: { fontSize: 28, lineHeight: 34, fontWeight: 700, letterSpacing: -0.5 },
   titleLarge: { fontSize: 22, lineHeight: 28, fontWeight: 700, letterSpacing: -0.3 },
   titleMedium: { fontSize: 18, lineHeight: 24, fontWeight: 700, letterSpacing: 0 },
+  titleSmall: { fontSize: 16, lineHeight: 22, fontWeight: 700, letterSpacing: 0 },
   input: { fontSize: 18, lineHeight: 24, fontWeight: 600, letterSpacing: 0 },
   bodyLarge: { fontSize: 16, lineHeight: 22, fontWeight: 400, letterSpacing: 0 },
   bodyLargeStrong: { fontSize: 16, lineHeight: 22, fontWeight: 600, letterSpacing: 0 },

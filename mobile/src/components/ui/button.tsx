@@ -7,6 +7,7 @@ import { useTheme } from '../../theme/theme-provider';
 import { OutlinedPressable } from './outlined-pressable';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsCompactScreen } from './use-is-compact-screen';
 
 interface ButtonProps {
   label: string;
@@ -28,6 +29,7 @@ export function Button({
   isBusy = false,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const labelVariant = useIsCompactScreen() ? 'titleSmall' : 'titleMedium';
   const displayedVariant = isDisabled ? 'secondary' : variant;
   const { backgroundColor, color } = {
     primary: { backgroundColor: colors.accent.fill, color: colors.onAccent },
@@ -44,7 +46,7 @@ export function Button({
   const content = (
     <>
       {isBusy ? <ActivityIndicator color={color} /> : Icon && <Icon size={20} color={color} />}
-      <Text variant="titleMedium" color={color} isCentered>
+      <Text variant={labelVariant} color={color} isCentered>
         {label}
       </Text>
     </>
@@ -76,8 +78,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
     borderRadius: RADII.lg,
   },
 });

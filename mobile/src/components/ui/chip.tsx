@@ -6,6 +6,7 @@ import { MINIMUM_TOUCH_TARGET, RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme-provider';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsCompactScreen } from './use-is-compact-screen';
 
 interface ChipProps {
   label: string;
@@ -33,6 +34,7 @@ export function Chip({
   style,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompactScreen();
   const color = isSelected ? colors.onInverseSurface : colors.textPrimary;
   const backgroundColor = isSelected ? colors.inverseSurface : colors.surface;
   return (
@@ -42,7 +44,7 @@ export function Chip({
       aria-checked={role === 'radio' ? isSelected : undefined}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, { backgroundColor }, style]}
+      style={[styles.chip, isCompact && styles.compact, { backgroundColor }, style]}
     >
       {Icon && <Icon size={18} color={color} style={styles.icon} />}
       <Text variant="labelLarge" color={color} numberOfLines={1}>
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.md,
   },
+  compact: { gap: SPACING.xs, paddingHorizontal: 10 },
   icon: { flexShrink: 0 },
 });

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     minHeight: MINIMUM_TOUCH_TARGET + 2 * 6,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: 6,
     paddingHorizontal: SPACING.screen,
     paddingVertical: 6,
   },

@@ -43,7 +43,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   centered: { textAlign: 'center' },
   numeric: { fontVariant: ['tabular-nums'] },
 });

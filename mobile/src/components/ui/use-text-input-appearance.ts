@@ -18,7 +18,8 @@ export function useTextInputAppearance(variant: TextVariant): TextInputProps {
       flex: 1,
       minWidth: 0,
       minHeight: MINIMUM_TOUCH_TARGET,
-      padding: 0,
+      paddingHorizontal: 0,
+      paddingVertical: 0,
       color: colors.textPrimary,
       // Unlike Text, TextInput does not mirror its alignment.
       textAlign: layoutDirection === 'rtl' ? 'right' : 'left',
