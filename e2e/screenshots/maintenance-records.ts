@@ -25,7 +25,7 @@ export const BRAKE_SERVICE = buildServiceRecord({
 
 export const TYPICAL_RECORDS = {
   vehicles: [
-    buildVehicle({ name: 'Deepal S07' }),
+    buildVehicle({ name: 'Deepal S07', startOdometer: 22_500 }),
     buildVehicle({ id: SECOND_VEHICLE_ID, startOdometer: 84_000 }),
   ],
   entries: [
@@ -48,7 +48,7 @@ export const TYPICAL_RECORDS = {
   serviceRecords: [
     BRAKE_SERVICE,
     buildServiceRecord({ title: 'Cabin filter', date: '2027-03-03', cost: 32 }),
-    buildServiceRecord({ title: 'Tyres', date: '2026-11-02', odometer: 17_450, cost: 640 }),
+    buildServiceRecord({ title: 'Tyres', date: '2026-11-02', cost: 640 }),
     buildServiceRecord({ vehicleId: SECOND_VEHICLE_ID, date: '2026-09-18', odometer: 78_020 }),
     buildServiceRecord({ title: 'Software update', date: '2026-08-07', cost: null }),
   ],

@@ -1,4 +1,5 @@
 import { buildReminder } from '../../mobile/test/builders';
+import type { AppScenario } from '../support/preview-page';
 import { expect, test } from '../support/screenshot-test';
 import {
   BRAKE_SERVICE,
@@ -11,12 +12,13 @@ import {
 const REMINDER_ROUTE = `/reminders/${OIL_CHANGE_REMINDER.id}`;
 const SERVICE_ROUTE = `/service-records/${BRAKE_SERVICE.id}`;
 
-const STATIC_SCENARIOS = {
+const STATIC_SCENARIOS: Record<string, AppScenario> = {
   'calendar-empty': { route: '/maintenance' },
   'calendar-no-vehicle': { route: '/maintenance', vehicles: [] },
   'calendar-loading': { route: '/maintenance', faults: { stallReads: 'service_records' } },
   'calendar-error': { route: '/maintenance', faults: { failReads: 'service_records' } },
   'calendar-long-text': { route: '/maintenance?notifications=denied', ...LONG_RECORDS },
+  'calendar-rtl': { route: '/maintenance', layoutDirection: 'rtl', ...TYPICAL_RECORDS },
   'card-due': TYPICAL_RECORDS,
   'card-upcoming': { reminders: [buildReminder()], entries: TYPICAL_RECORDS.entries },
   'reminder-edit': { route: `${REMINDER_ROUTE}?notifications=denied`, ...TYPICAL_RECORDS },
@@ -43,7 +45,7 @@ test('calendar, Done and the prefilled service', async ({ openApp, page, capture
   await openApp({ route: '/maintenance', ...TYPICAL_RECORDS });
   await capture('maintenance/calendar-filled', { isFullLength: true });
 
-  await page.getByRole('button', { name: /^Saturday 27 March/ }).click();
+  await page.getByRole('button', { name: /27 March, Estimate/ }).click();
   await capture('maintenance/calendar-day');
 
   await page.getByRole('button', { name: 'Mark Oil change done' }).click();

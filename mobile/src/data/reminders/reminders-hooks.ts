@@ -14,6 +14,8 @@ import { getLatestReading } from './vehicle-progress';
 
 type ReminderFields = RecordFields<'reminder'>;
 
+export const NOTIFICATION_MARKER_QUERY_NAME = 'notificationMarker';
+
 /** A null `vehicleId` selects every vehicle. */
 export function useReminderStatusesQuery(
   vehicleId: string | null,
@@ -41,7 +43,7 @@ export function useReminderQuery(id: string | null): UseQueryResult<Reminder | n
 export function useNotificationMarkerQuery(
   reminderId: string | null,
 ): UseQueryResult<NotificationMarker | null> {
-  return useLocalQuery(['reminders', 'marker', reminderId], (database) =>
+  return useLocalQuery([NOTIFICATION_MARKER_QUERY_NAME, reminderId], (database) =>
     reminderId === null ? null : findNotificationMarker(database, reminderId),
   );
 }

@@ -2,11 +2,14 @@ import type { ServiceRecord, Vehicle } from '@tankwatt/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '../../../components/ui/card';
 import { RowGroup } from '../../../components/ui/row-group';
 import { Section } from '../../../components/ui/section';
+import { Text } from '../../../components/ui/text';
 import type { IsoDate } from '../../../domain/dates';
 import type { ReminderStatus } from '../../../domain/reminders/status';
 import { useFormatter } from '../../../i18n/localization-provider';
+import { useToday } from '../../../platform/use-today';
 import { ServiceRecordRow } from '../service-records/service-record-row';
 import { ReminderRow } from './reminder-row';
 
@@ -24,12 +27,21 @@ export function SelectedDaySection({
   serviceRecords,
   vehicles,
   onDone,
-}: SelectedDaySectionProps): ReactElement {
+}: SelectedDaySectionProps): ReactElement | null {
   const { t } = useTranslation();
+  const today = useToday();
   const title = useFormatter().formatDate(date, 'weekdayDayMonth');
 
   if (statuses.length === 0 && serviceRecords.length === 0) {
-    return <Section title={title} caption={t('maintenance.calendar.emptyDay')} />;
+    // The screen opens on today, where an empty section would displace the reminder lists.
+    if (date === today) return null;
+    return (
+      <Section title={title}>
+        <Card>
+          <Text isSecondary>{t('maintenance.calendar.emptyDay')}</Text>
+        </Card>
+      </Section>
+    );
   }
   return (
     <Section title={title}>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
 import { RowGroup } from '../../../components/ui/row-group';
+import { Section } from '../../../components/ui/section';
 import type { ServiceTotals } from '../../../data/service-records/service-records-repository';
 import { useFormatter } from '../../../i18n/localization-provider';
 
@@ -18,15 +19,16 @@ export function ServiceHistoryLink({ vehicleId, totals }: ServiceHistoryLinkProp
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
-    <RowGroup>
-      <ListRow
-        leading={<IconTile icon={Wrench} colorRole="service" />}
-        title={t('maintenance.service.history')}
-        value={formatter.formatMoney(totals.totalCost)}
-        subtitle={t('maintenance.service.recordCount', { count: totals.recordCount })}
-        hasChevron
-        onPress={() => router.push({ pathname: '/service-records', params: { vehicleId } })}
-      />
-    </RowGroup>
+    <Section title={t('maintenance.service.history')}>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={Wrench} colorRole="service" />}
+          title={t('maintenance.service.recordCount', { count: totals.recordCount })}
+          value={formatter.formatMoney(totals.totalCost)}
+          hasChevron
+          onPress={() => router.push({ pathname: '/service-records', params: { vehicleId } })}
+        />
+      </RowGroup>
+    </Section>
   );
 }

@@ -1,7 +1,7 @@
 /** The form fields of each interval, and their presets in days and in the displayed unit. */
 export const INTERVAL_FIELDS = {
   repeat: {
-    days: { name: 'repeatDays', presets: [30, 90, 180, 365, 730] },
+    days: { name: 'repeatDays', presets: [90, 180, 365, 730] },
     distance: { name: 'repeatDistance', presets: [5000, 10_000, 15_000, 30_000] },
   },
   notice: {

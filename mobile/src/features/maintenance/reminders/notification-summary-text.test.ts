@@ -7,6 +7,7 @@ const state = {
   now: new Date('2027-03-22T09:41:00Z'),
   odometerKm: 20_000,
   notifiedThresholdKey: null,
+  isPermissionDenied: false,
 };
 const schedule = buildReminder({ mode: 'both', dueDate: '2027-06-01', dueOdometer: 25_000 });
 
@@ -28,5 +29,13 @@ it('promises no notification for a threshold that has been notified', () => {
 
   expect(formatNotificationSummary(schedule, notifiedState, context)).toMatch(
     /^We've already told you/,
+  );
+});
+
+it('promises no immediate notification while the permission is denied', () => {
+  const deniedState = { ...state, odometerKm: 24_600, isPermissionDenied: true };
+
+  expect(formatNotificationSummary(schedule, deniedState, context)).toBe(
+    "You'll hear from us as soon as notifications are on.",
   );
 });

@@ -16,12 +16,13 @@ interface NotificationState {
   now: Date;
   odometerKm: number;
   notifiedThresholdKey: string | null;
+  isPermissionDenied: boolean;
 }
 
 /** Returns the sentence that says when `schedule` notifies, or null if it has no due value. */
 export function formatNotificationSummary(
   schedule: ReminderSchedule,
-  { now, odometerKm, notifiedThresholdKey }: NotificationState,
+  { now, odometerKm, notifiedThresholdKey, isPermissionDenied }: NotificationState,
   context: ReminderTextContext,
 ): string | null {
   const { t, formatter } = context;
@@ -29,7 +30,7 @@ export function formatNotificationSummary(
     return t('maintenance.reminder.alreadyNotified');
   }
   if (hasReachedNoticeTime(schedule, now) || hasReachedNoticeOdometer(schedule, odometerKm)) {
-    return t('maintenance.reminder.notifiesNow');
+    return t(`maintenance.reminder.${isPermissionDenied ? 'notifiesOnceAllowed' : 'notifiesNow'}`);
   }
 
   const noticeTime = getNoticeTime(schedule);

@@ -7,6 +7,7 @@ import {
   useLatestOdometerQuery,
   useNotificationMarkerQuery,
 } from '../../../data/reminders/reminders-hooks';
+import { useNotificationPermissionQuery } from '../../../notifications/permission-hooks';
 import { useServices } from '../../../platform/services';
 import { formatNotificationSummary } from './notification-summary-text';
 import type { ReminderFormControl, ReminderFormSchema } from './reminder-form-schema';
@@ -34,15 +35,21 @@ export function NotificationSummary({
   const values = useWatch({ control });
   const odometerKm = useLatestOdometerQuery(vehicleId).data;
   const marker = useNotificationMarkerQuery(reminderId).data;
+  const permission = useNotificationPermissionQuery().data;
 
   const schedule = schema.safeParse({ ...values, title: PLACEHOLDER_TITLE }).data;
   if (schedule === undefined || odometerKm === undefined || marker === undefined) return null;
 
   const isDelivered = marker !== null && (marker.deliveryTime ?? now) <= now;
-  const notifiedThresholdKey = isDelivered ? marker.thresholdKey : null;
+  const state = {
+    now,
+    odometerKm,
+    notifiedThresholdKey: isDelivered ? marker.thresholdKey : null,
+    isPermissionDenied: permission?.granted === false && !permission.canAskAgain,
+  };
   return (
     <Text variant="bodySmall" isSecondary>
-      {formatNotificationSummary(schedule, { now, odometerKm, notifiedThresholdKey }, textContext)}
+      {formatNotificationSummary(schedule, state, textContext)}
     </Text>
   );
 }

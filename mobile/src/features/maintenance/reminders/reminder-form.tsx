@@ -19,6 +19,7 @@ import type { ListedVehicle } from '../../../data/vehicles/vehicles-repository';
 import { pickChangedFields } from '../../../domain/changed-fields';
 import { INTEGER_INPUT } from '../../../domain/number-input';
 import { useRequestNotificationPermissionMutation } from '../../../notifications/permission-hooks';
+import { DateAndOdometerColumns } from '../forms/date-and-odometer-columns';
 import { DateField } from '../forms/date-field';
 import { OdometerField } from '../forms/odometer-field';
 import { TitleField } from '../forms/title-field';
@@ -112,7 +113,7 @@ export function ReminderForm({
           onChange={setMode}
         />
       </FieldFrame>
-      <Columns>
+      <DateAndOdometerColumns>
         {mode !== 'odometer' && (
           <DateField control={control} name="dueDate" label={t('maintenance.reminder.dueDate')} />
         )}
@@ -124,7 +125,7 @@ export function ReminderForm({
             vehicleId={vehicleId}
           />
         )}
-      </Columns>
+      </DateAndOdometerColumns>
       <RowGroup>
         <IntervalRow control={control} interval="repeat" mode={mode} />
         <IntervalRow control={control} interval="notice" mode={mode} />

@@ -10,7 +10,6 @@ import { FormTextField } from '../../../components/forms/form-text-field';
 import { useFormSubmit } from '../../../components/forms/use-form-submit';
 import { useNumberInputFormatter } from '../../../components/forms/use-number-input-formatter';
 import { Button } from '../../../components/ui/button';
-import { Columns } from '../../../components/ui/columns';
 import { FormScreen } from '../../../components/ui/form-screen';
 import { navigateBack } from '../../../components/ui/navigation';
 import { VehicleSelector } from '../../../components/vehicles/vehicle-selector';
@@ -22,6 +21,7 @@ import { parseIsoDate } from '../../../domain/dates';
 import { getAmountInput } from '../../../domain/number-input';
 import { useFormatter } from '../../../i18n/localization-provider';
 import { useToday } from '../../../platform/use-today';
+import { DateAndOdometerColumns } from '../forms/date-and-odometer-columns';
 import { DateField } from '../forms/date-field';
 import { OdometerField } from '../forms/odometer-field';
 import { TitleField } from '../forms/title-field';
@@ -100,7 +100,7 @@ export function ServiceForm({
         name="title"
         vehicle={vehicles.find(({ id }) => id === vehicleId)}
       />
-      <Columns>
+      <DateAndOdometerColumns>
         <DateField
           control={control}
           name="date"
@@ -115,7 +115,7 @@ export function ServiceForm({
           vehicleId={vehicleId}
           onSubmitEditing={() => form.setFocus('cost')}
         />
-      </Columns>
+      </DateAndOdometerColumns>
       <FormNumberField
         control={control}
         name="cost"
