@@ -1,9 +1,12 @@
 import type { Vehicle } from '@tankwatt/contract';
+import { sql } from 'drizzle-orm';
 
-import { addDaysToDate, isDateInRange, type DateRange, type IsoDate } from '../../domain/dates';
-import { calculateDrivingPace, estimateOdometerReadings } from '../../domain/odometer';
+import { type IsoDate } from '../../domain/dates';
+import { estimateOdometerReadings, type OdometerReading } from '../../domain/odometer';
 import type { Database } from '../../platform/database';
-import { listPeriodEntries } from './period-repository';
+import { ENTRY_SORT_KEYS } from '../records/entry-conditions';
+import { entries } from '../schema/entries';
+import { ODOMETER_COLUMNS, selectPeriodRowIds } from './entry-selections';
 
 export interface CurrentOdometer {
   odometerKm: number;
@@ -11,24 +14,26 @@ export interface CurrentOdometer {
   date: IsoDate | null;
 }
 
-const PACE_DAY_COUNT = 90;
-/** Follows every entry, so its period list holds only the latest readings. */
-const FINAL_DATE_RANGE: DateRange = { startDate: '9999-12-31', endDate: '9999-12-31' };
+const LAST_DATE = '9999-12-31';
+
+/** Returns the readings from `startDate` on, oldest first, or only the latest if it is earlier. */
+export function listRecentReadings(
+  database: Database,
+  vehicle: Vehicle,
+  startDate: IsoDate,
+): OdometerReading[] {
+  const recentEntries = database
+    .select(ODOMETER_COLUMNS)
+    .from(entries)
+    .where(sql`rowid in (${selectPeriodRowIds([vehicle], { startDate, endDate: LAST_DATE })})`)
+    .orderBy(...ENTRY_SORT_KEYS)
+    .all();
+  const readings = estimateOdometerReadings(vehicle, recentEntries);
+  return readings.filter((reading) => reading.date >= startDate || reading === readings.at(-1));
+}
 
 /** Returns the latest reading of the entries, which for a REEV can be an estimate. */
 export function getCurrentOdometer(database: Database, vehicle: Vehicle): CurrentOdometer {
-  const latestEntries = listPeriodEntries(database, [vehicle], FINAL_DATE_RANGE);
-  const latestReading = estimateOdometerReadings(vehicle, latestEntries).at(-1);
+  const latestReading = listRecentReadings(database, vehicle, LAST_DATE).at(-1);
   return latestReading ?? { odometerKm: vehicle.startOdometer, date: null };
-}
-
-/** Returns km per day, or null unless the last 90 days have increasing readings on two dates. */
-export function getDrivingPace(
-  database: Database,
-  vehicle: Vehicle,
-  today: IsoDate,
-): number | null {
-  const range = { startDate: addDaysToDate(today, -PACE_DAY_COUNT), endDate: today };
-  const readings = estimateOdometerReadings(vehicle, listPeriodEntries(database, [vehicle], range));
-  return calculateDrivingPace(readings.filter((reading) => isDateInRange(reading.date, range)));
 }

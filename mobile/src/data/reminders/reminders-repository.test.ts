@@ -66,13 +66,24 @@ it('adds the electric distance of a REEV since its last main reading', async () 
   expect(statuses).toMatchObject([{ urgency: 'due', nextTrigger: { remainingKm: 400 } }]);
 });
 
-it('estimates the date from recent driving', async () => {
+it('estimates the date from the last 90 days of driving', async () => {
   const statuses = await listStatuses({
     reminders: [odometerReminder],
     entries: [
+      buildEntry({ dateTime: '2026-12-21T08:00:00Z', odometer: 12_900 }),
       buildEntry({ dateTime: '2027-03-02T08:00:00Z', odometer: 13_000 }),
       buildEntry({ dateTime: '2027-03-22T08:00:00Z', odometer: 14_000 }),
     ],
+  });
+
+  expect(statuses).toMatchObject([{ nextTrigger: { date: '2027-04-11' } }]);
+});
+
+it('includes service readings in the pace', async () => {
+  const statuses = await listStatuses({
+    reminders: [odometerReminder],
+    serviceRecords: [buildServiceRecord({ date: '2027-03-02', odometer: 13_000 })],
+    entries: [buildEntry({ dateTime: '2027-03-22T08:00:00Z', odometer: 14_000 })],
   });
 
   expect(statuses).toMatchObject([{ nextTrigger: { date: '2027-04-11' } }]);

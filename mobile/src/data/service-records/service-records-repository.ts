@@ -1,7 +1,8 @@
 import type { ServiceRecord } from '@tankwatt/contract';
 import { and, asc, between, count, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 
-import type { DateRange, IsoDate } from '../../domain/dates';
+import type { DateRange } from '../../domain/dates';
+import type { OdometerReading } from '../../domain/odometer';
 import type { Database } from '../../platform/database';
 import { getRecordColumns, isNotDeleted } from '../records/record-tables';
 import { serviceRecords } from '../schema/service-records';
@@ -17,6 +18,10 @@ export type ServiceRecordCursor = Pick<ServiceRecord, 'date' | 'id'>;
 export const SERVICE_RECORD_PAGE_SIZE = 50;
 
 const serviceRecordColumns = getRecordColumns('serviceRecord');
+const readingColumns = {
+  date: serviceRecords.date,
+  odometerKm: sql<number>`${serviceRecords.odometer}`,
+};
 const totalCost = sql<number>`total(${serviceRecords.cost})`;
 
 /** A null `vehicleId` matches every vehicle. */
@@ -90,13 +95,25 @@ export function sumServiceCostsByVehicle(
 export function findHighestServiceReading(
   database: Database,
   vehicleId: string,
-): { date: IsoDate; odometerKm: number } | null {
+): OdometerReading | null {
   const [reading] = database
-    .select({ date: serviceRecords.date, odometerKm: sql<number>`${serviceRecords.odometer}` })
+    .select(readingColumns)
     .from(serviceRecords)
     .where(and(matchVehicle(vehicleId), isNotNull(serviceRecords.odometer)))
     .orderBy(desc(serviceRecords.odometer))
     .limit(1)
     .all();
   return reading ?? null;
+}
+
+export function listServiceReadings(
+  database: Database,
+  vehicleId: string,
+  range: DateRange,
+): OdometerReading[] {
+  return database
+    .select(readingColumns)
+    .from(serviceRecords)
+    .where(and(matchVehicle(vehicleId), matchRange(range), isNotNull(serviceRecords.odometer)))
+    .all();
 }
