@@ -44,8 +44,7 @@ export function saveEntry(context: DataContext, submission: EntrySubmission): Co
   if (Object.keys(submission.startReadings).length > 0) {
     updateRecord(context, 'vehicle', submission.fields.vehicleId, submission.startReadings);
   }
-  const entry = findEntry(context.database, id);
-  return entry && (getEntryConsumptions(context.database, [entry]).get(id) ?? null);
+  return getEntryConsumptions(context.database, [{ ...submission.fields, id }]).get(id) ?? null;
 }
 
 export function setEntryDeleted(context: DataContext, id: string, deleted: boolean): void {

@@ -1,7 +1,13 @@
 import type { EntryKind } from '@tankwatt/contract';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 
-import type { DateRange } from '../../domain/dates';
+import {
+  addDaysToDate,
+  getMonthRange,
+  toIsoDate,
+  type DateRange,
+  type IsoMonth,
+} from '../../domain/dates';
 import { getSearchTerms, normalizeSearchText } from '../../domain/search-text';
 import { isRecordedInRange } from '../records/entry-conditions';
 import { isNotDeleted } from '../records/record-tables';
@@ -50,4 +56,25 @@ export function createFilterCondition(
     dateRange === null ? undefined : isRecordedInRange(dateRange),
     ...getSearchTerms(searchQuery).map((term) => createSearchCondition(term, fuelTypeNames)),
   );
+}
+
+/** Of two ranges on one column SQLite seeks by either, so a query must hold only their overlap. */
+function intersectRanges(first: DateRange, second: DateRange): DateRange {
+  return {
+    startDate: first.startDate > second.startDate ? first.startDate : second.startDate,
+    endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
+  };
+}
+
+export function narrowToMonth(filters: HistoryFilters, month: IsoMonth): HistoryFilters {
+  const monthRange = getMonthRange(month);
+  return { ...filters, dateRange: intersectRanges(filters.dateRange ?? monthRange, monthRange) };
+}
+
+/** Ends the date filter at the last date that an entry up to `instantMs` has in any time zone. */
+export function narrowToInstant(filters: HistoryFilters, instantMs: number): HistoryFilters {
+  const { dateRange } = filters;
+  if (dateRange === null) return filters;
+  const endDate = addDaysToDate(toIsoDate(new Date(instantMs)), 2);
+  return { ...filters, dateRange: intersectRanges(dateRange, { ...dateRange, endDate }) };
 }

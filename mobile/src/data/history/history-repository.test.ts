@@ -39,6 +39,21 @@ describe('getHistoryPage', () => {
     expect(ids.sort()).toEqual(entries.map((entry) => entry.id).sort());
   });
 
+  it('continues a date filter with entries whose local date is ahead of UTC', async () => {
+    const dateTime = '2027-03-11T00:30:00+14:00';
+    const database = await createDatabase(
+      Array.from({ length: 45 }, () => buildEntry({ dateTime })),
+    );
+    const filters = {
+      ...NO_HISTORY_FILTERS,
+      dateRange: { startDate: '2027-01-01', endDate: '2027-12-31' },
+    };
+
+    const { nextCursor } = getHistoryPage(database, filters, null);
+
+    expect(getHistoryPage(database, filters, nextCursor).items).toHaveLength(15);
+  });
+
   it('has no next cursor when the entries fill exactly one page', async () => {
     const page = await getFirstPage(Array.from({ length: 30 }, () => buildEntry()));
 

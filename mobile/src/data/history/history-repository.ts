@@ -2,15 +2,21 @@ import type { Entry } from '@tankwatt/contract';
 import { and, desc, sql, type SQL } from 'drizzle-orm';
 
 import type { Consumption } from '../../domain/consumption';
-import { getIsoMonth, getMonthRange, getRecordedDate, type IsoMonth } from '../../domain/dates';
+import { getIsoMonth, getRecordedDate, type IsoMonth } from '../../domain/dates';
 import type { Database } from '../../platform/database';
 import { findConflictingEntryIds } from '../entries/odometer-order-repository';
 import { getEntryConsumptions } from '../figures/consumption-repository';
-import { ENTRY_SORT_KEYS, isRecordedInRange } from '../records/entry-conditions';
+import { ENTRY_SORT_KEYS } from '../records/entry-conditions';
 import { getRecordColumns } from '../records/record-tables';
 import { entries } from '../schema/entries';
 import { fuelTypes } from '../schema/fuel-types';
-import { createFilterCondition, NO_HISTORY_FILTERS, type HistoryFilters } from './history-filters';
+import {
+  createFilterCondition,
+  narrowToInstant,
+  narrowToMonth,
+  NO_HISTORY_FILTERS,
+  type HistoryFilters,
+} from './history-filters';
 
 export const HISTORY_PAGE_SIZE = 30;
 
@@ -85,11 +91,11 @@ function createListItems(
   }));
 }
 
-function getMonthTotal(database: Database, month: IsoMonth, condition: SQL | undefined): number {
+function sumTotalCost(database: Database, condition: SQL | undefined): number {
   const [row] = database
     .select({ totalCost: sql<number>`total(${entries.totalCost})` })
     .from(entries)
-    .where(and(isRecordedInRange(getMonthRange(month)), condition))
+    .where(condition)
     .all();
   return row?.totalCost ?? 0;
 }
@@ -101,9 +107,13 @@ export function getHistoryPage(
   cursor: HistoryCursor | null,
 ): HistoryPage {
   const fuelTypeNames = getFuelTypeNames(database);
-  const condition = createFilterCondition(filters, fuelTypeNames);
-  // The cursor comes first, because SQLite seeks by the first bound that it finds on a column.
-  const pageCondition = cursor === null ? condition : and(isOlderThan(cursor), condition);
+  const pageCondition =
+    cursor === null
+      ? createFilterCondition(filters, fuelTypeNames)
+      : and(
+          isOlderThan(cursor),
+          createFilterCondition(narrowToInstant(filters, cursor.instantMs), fuelTypeNames),
+        );
   const rows = selectNewestRows(database, pageCondition, HISTORY_PAGE_SIZE + 1);
   const pageRows = rows.slice(0, HISTORY_PAGE_SIZE);
   const months = new Set(pageRows.map(({ entry }) => getIsoMonth(getRecordedDate(entry.dateTime))));
@@ -111,7 +121,10 @@ export function getHistoryPage(
   return {
     items: createListItems(database, pageRows, fuelTypeNames),
     monthTotals: Object.fromEntries(
-      [...months].map((month) => [month, getMonthTotal(database, month, condition)]),
+      [...months].map((month) => [
+        month,
+        sumTotalCost(database, createFilterCondition(narrowToMonth(filters, month), fuelTypeNames)),
+      ]),
     ),
     nextCursor: rows.length > HISTORY_PAGE_SIZE ? (pageRows.at(-1)?.cursor ?? null) : null,
   };

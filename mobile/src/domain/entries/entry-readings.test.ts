@@ -65,6 +65,15 @@ describe('validateEntry on the readings of a REEV', () => {
     expect(result.errors).toEqual({ odometer: 'required' });
   });
 
+  it('refuses an electric reading above the total', () => {
+    const result = validateEntryChanges(
+      { ...CHARGE, odometer: '10600', evOdometer: '46000' },
+      { vehicle: REEV },
+    );
+
+    expect(result.errors).toEqual({ evOdometer: 'evOdometerAboveTotal' });
+  });
+
   it('checks the electric reading on its own chain', () => {
     const result = validateEntryChanges(
       { ...CHARGE, odometer: '10700', evOdometer: '4500' },

@@ -7,6 +7,7 @@ import {
   type AdjacentReadings,
   type OdometerChain,
 } from '../odometer-order';
+import { compareDistances } from '../units';
 import { AMOUNT_FIELDS } from './entry-amounts';
 import { createEntryDraft, type EntryDraft } from './entry-draft';
 import type { EntryInput, EntryInputContext } from './entry-input';
@@ -22,6 +23,7 @@ export type EntryErrorCode =
   | 'priceOrTotalRequired'
   | 'readingRequired'
   | 'odometerOutOfOrder'
+  | 'evOdometerAboveTotal'
   | 'fuelTypeRequired'
   | 'futureDate';
 
@@ -76,6 +78,11 @@ function validateReadings(
   if (input.odometer.trim() === '') {
     if (vehicle.kind !== 'reev' || kind === 'fuel') errors.odometer = 'required';
     else if (input.evOdometer.trim() === '') errors.evOdometer = 'readingRequired';
+  }
+
+  const { odometer, evOdometer } = readingsKm;
+  if (odometer !== null && evOdometer !== null && compareDistances(evOdometer, odometer) > 0) {
+    errors.evOdometer = 'evOdometerAboveTotal';
   }
 
   for (const chain of listChains(vehicle, kind)) {

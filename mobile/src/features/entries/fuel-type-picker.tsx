@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/ui/chip';
@@ -25,13 +25,28 @@ export function FuelTypePicker(): ReactElement {
   const { t } = useTranslation();
   const { formatUnitPrice } = useFormatter();
   const { inputContext } = useEntryForm();
-  const { field, fieldState } = useEntryField('fuelTypeId');
+  const {
+    field: { onChange },
+    fieldState,
+  } = useEntryField('fuelTypeId');
   const vehicle = useEntrySelector(selectVehicle);
   const kind = useEntrySelector(selectKind);
   const selectedFuelType = useEntrySelector(selectFuelType);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const idsBeforeAddingRef = useRef<string[] | null>(null);
+
+  // Selects the fuel type that the user adds through this picker.
+  useEffect(() => {
+    const previousIds = idsBeforeAddingRef.current;
+    const addedFuelType =
+      previousIds && inputContext.fuelTypes.find(({ id }) => !previousIds.includes(id));
+    if (!addedFuelType) return;
+    idsBeforeAddingRef.current = null;
+    onChange(addedFuelType.id);
+  }, [inputContext.fuelTypes, onChange]);
 
   function openFuelTypeForm(): void {
+    idsBeforeAddingRef.current = inputContext.fuelTypes.map(({ id }) => id);
     setIsSheetOpen(false);
     router.push({ pathname: '/fuel-types/new', params: { energy: ENERGY_BY_ENTRY_KIND[kind] } });
   }
@@ -39,7 +54,7 @@ export function FuelTypePicker(): ReactElement {
   if (selectedFuelType === null) {
     return (
       <FieldFrame label={t('common.fuelType')} error={fieldState.error?.message}>
-        <Chip icon={Plus} label={t('entries.addFuelType')} onPress={openFuelTypeForm} />
+        <Chip icon={Plus} label={t('fuelTypes.add')} onPress={openFuelTypeForm} />
       </FieldFrame>
     );
   }
@@ -58,7 +73,7 @@ export function FuelTypePicker(): ReactElement {
             label={name}
             accessibilityLabel={`${t('common.fuelType')}, ${name}`}
             isSelected={id === selectedFuelType.id}
-            onPress={() => field.onChange(id)}
+            onPress={() => onChange(id)}
           />
         ))}
         <Chip
@@ -77,9 +92,9 @@ export function FuelTypePicker(): ReactElement {
             defaultUnitPrice === null ? undefined : formatUnitPrice(defaultUnitPrice, kind),
         }))}
         value={selectedFuelType.id}
-        onSelect={field.onChange}
+        onSelect={onChange}
         onClose={() => setIsSheetOpen(false)}
-        footer={<TextButton label={t('entries.addFuelType')} onPress={openFuelTypeForm} />}
+        footer={<TextButton label={t('fuelTypes.add')} onPress={openFuelTypeForm} />}
       />
     </>
   );

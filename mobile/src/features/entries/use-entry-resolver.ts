@@ -35,6 +35,8 @@ export function useEntryResolver(
         return t('entries.error.quantityTooLarge', {
           quantity: formatQuantity(getMaximumQuantity(kind), kind),
         });
+      case 'evOdometerAboveTotal':
+        return t('vehicles.evOdometerAboveTotal');
       default:
         return t(`entries.error.${code}`);
     }

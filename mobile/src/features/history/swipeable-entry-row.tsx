@@ -33,12 +33,15 @@ export const SwipeableEntryRow = memo(function SwipeableEntryRow({
   const { systemUi } = useServices();
   const deleteEntry = useDeleteEntry();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The release that ends a swipe must not also count as a press.
+  const isSwipingRef = useRef(false);
   const swipeActions = SWIPE_ACTIONS[layoutDirection];
   const { id } = item.entry;
 
   // FlashList recycles a row together with its swipe position.
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
+    isSwipingRef.current = false;
   }, [id]);
 
   async function runAction(action: EntryAction): Promise<void> {
@@ -61,13 +64,19 @@ export const SwipeableEntryRow = memo(function SwipeableEntryRow({
       overshootRight={false}
       renderLeftActions={() => <SwipeAction action={swipeActions.right} />}
       renderRightActions={() => <SwipeAction action={swipeActions.left} />}
+      onSwipeableOpenStartDrag={() => {
+        isSwipingRef.current = true;
+      }}
       onSwipeableWillOpen={completeSwipe}
+      onSwipeableClose={() => {
+        isSwipingRef.current = false;
+      }}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
       <EntryRow
         item={item}
         vehicleName={vehicleName}
-        onPress={() => runAction('edit')}
+        onPress={() => !isSwipingRef.current && runAction('edit')}
         accessibilityActions={[
           { name: 'edit', label: t('common.edit') },
           { name: 'delete', label: t('common.delete') },

@@ -15,11 +15,13 @@ import {
 import { useFormatter } from '../../../i18n/localization-provider';
 import { useEntryField, useEntryForm, useEntrySelector } from '../entry-form-context';
 import { useAdjacentReadings } from './use-adjacent-readings';
+import { useReadingFormatter } from './use-reading-formatter';
 
 /** After a refused save, names the conflicting reading and offers to lower a start reading. */
 export function OdometerConflictBanner({ chain }: { chain: OdometerChain }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDate, formatDistance } = useFormatter();
+  const { formatDate } = useFormatter();
+  const formatReading = useReadingFormatter();
   const { errors } = useFormState({ control: useEntryForm().form.control, name: chain });
   const { field: loweredChains } = useEntryField('loweredChains');
   const vehicle = useEntrySelector(selectVehicle);
@@ -29,7 +31,7 @@ export function OdometerConflictBanner({ chain }: { chain: OdometerChain }): Rea
 
   const bounds = getOdometerBounds(vehicle, chain, adjacentReadings);
   const conflict = findOdometerConflict(readingKm, bounds);
-  const reading = formatDistance(readingKm);
+  const reading = formatReading(readingKm);
 
   if (conflict === 'belowStart' && loweredChains.value.includes(chain)) {
     return <Banner colorRole="accent" icon={Info} title={t('entries.startLowered', { reading })} />;
@@ -41,7 +43,7 @@ export function OdometerConflictBanner({ chain }: { chain: OdometerChain }): Rea
       <Banner
         colorRole="warning"
         icon={TriangleAlert}
-        title={t('entries.conflict.belowStart', { reading: formatDistance(bounds.startKm ?? 0) })}
+        title={t('entries.conflict.belowStart', { reading: formatReading(bounds.startKm ?? 0) })}
         action={{
           label: t('entries.lowerStart', { reading }),
           onPress: () => loweredChains.onChange([...loweredChains.value, chain]),
@@ -58,7 +60,7 @@ export function OdometerConflictBanner({ chain }: { chain: OdometerChain }): Rea
         icon={TriangleAlert}
         title={t(`entries.conflict.${conflict}`, {
           date: formatDate(conflictingReading.date, 'medium'),
-          reading: formatDistance(conflictingReading.readingKm),
+          reading: formatReading(conflictingReading.readingKm),
         })}
       />
     )

@@ -75,7 +75,7 @@ export function DateRangeFilter({ value, onChange }: DateRangeFilterProps): Reac
                 />
               ))}
             </Columns>
-            <Button label={t('common.done')} onPress={applyRange} />
+            <Button label={t('history.applyDates')} onPress={applyRange} />
           </>
         }
       />
