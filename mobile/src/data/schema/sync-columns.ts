@@ -22,11 +22,12 @@ export const syncColumns = {
 
 export function createSyncIndexes(
   tableName: string,
-  table: { id: SQLiteColumn; updatedAt: SQLiteColumn },
+  table: { updatedAt: SQLiteColumn },
 ): IndexBuilder[] {
   return [
+    // Rows are pushed in this order. Unlike id order, it reads and writes adjacent rows.
     index(`${tableName}_dirty`)
-      .on(table.id)
+      .on(table.updatedAt)
       .where(sql`dirty = 1`),
     index(`${tableName}_tombstones`)
       .on(table.updatedAt)

@@ -36,7 +36,7 @@ CREATE INDEX `entries_by_fuel_type` ON `entries` (`fuel_type_id`,`instant_ms`) W
 CREATE INDEX `entries_with_odometer` ON `entries` (`vehicle_id`,`instant_ms`) WHERE deleted = 0 and odometer is not null;--> statement-breakpoint
 CREATE INDEX `entries_with_ev_odometer` ON `entries` (`vehicle_id`,`instant_ms`) WHERE deleted = 0 and ev_odometer is not null;--> statement-breakpoint
 CREATE INDEX `entries_full` ON `entries` (`vehicle_id`,`kind`,`instant_ms`) WHERE deleted = 0 and is_full = 1;--> statement-breakpoint
-CREATE INDEX `entries_dirty` ON `entries` (`id`) WHERE dirty = 1;--> statement-breakpoint
+CREATE INDEX `entries_dirty` ON `entries` (`updated_at`) WHERE dirty = 1;--> statement-breakpoint
 CREATE INDEX `entries_tombstones` ON `entries` (`updated_at`) WHERE deleted = 1;--> statement-breakpoint
 CREATE TABLE `feedback_items` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -87,7 +87,7 @@ CREATE TABLE `reminders` (
 	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `reminders_dirty` ON `reminders` (`id`) WHERE dirty = 1;--> statement-breakpoint
+CREATE INDEX `reminders_dirty` ON `reminders` (`updated_at`) WHERE dirty = 1;--> statement-breakpoint
 CREATE INDEX `reminders_tombstones` ON `reminders` (`updated_at`) WHERE deleted = 1;--> statement-breakpoint
 CREATE INDEX `reminders_state_vehicle` ON `reminders` (`state`,`vehicle_id`) WHERE deleted = 0;--> statement-breakpoint
 CREATE TABLE `service_records` (
@@ -106,7 +106,7 @@ CREATE TABLE `service_records` (
 	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `service_records_dirty` ON `service_records` (`id`) WHERE dirty = 1;--> statement-breakpoint
+CREATE INDEX `service_records_dirty` ON `service_records` (`updated_at`) WHERE dirty = 1;--> statement-breakpoint
 CREATE INDEX `service_records_tombstones` ON `service_records` (`updated_at`) WHERE deleted = 1;--> statement-breakpoint
 CREATE INDEX `service_records_date` ON `service_records` (`date`,`id`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `service_records_vehicle_date` ON `service_records` (`vehicle_id`,`date`,`id`) WHERE deleted = 0;--> statement-breakpoint
