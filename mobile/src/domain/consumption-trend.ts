@@ -8,7 +8,7 @@ import {
 } from './consumption';
 import { isDateInRange, type DateRange, type IsoDate } from './dates';
 
-export type DatedInterval = ConsumptionInterval<ConsumptionEntry & { localDate: IsoDate }>;
+type DatedInterval = ConsumptionInterval<ConsumptionEntry & { localDate: IsoDate }>;
 
 /** `quantityPer100Km` is the average of all months. */
 export interface ConsumptionTrend extends Consumption {

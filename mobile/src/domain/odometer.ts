@@ -87,9 +87,10 @@ export function measureElectricDistanceKm(
   entries: readonly OdometerEntry[],
   range: DateRange,
 ): number | null {
-  const readings = entries.flatMap(({ localDate, evOdometer }) =>
-    evOdometer === null ? [] : { date: localDate, odometerKm: evOdometer },
-  );
+  const readings: OdometerReading[] = [];
+  for (const { localDate, evOdometer } of entries) {
+    if (evOdometer !== null) readings.push({ date: localDate, odometerKm: evOdometer });
+  }
   const periodReadings = readings.filter(({ date }) => isDateInRange(date, range));
   const previousReading = readings.filter(({ date }) => date < range.startDate).at(-1);
   const knownStartKm = vehicle.startEvOdometer ?? previousReading?.odometerKm;

@@ -1,7 +1,7 @@
 import type { Entry } from '@tankwatt/contract';
 
 import { isDateInRange, type DateRange } from './dates';
-import { sumAmounts } from './money';
+import { sumAmounts, UNIT_PRICE_DECIMALS } from './money';
 import {
   estimateOdometerReadings,
   measurePeriodDistance,
@@ -24,8 +24,11 @@ export function calculateCostPer100Km(cost: number, distanceKm: number): number 
   return compareDistances(distanceKm, 0) > 0 ? (cost * 100) / distanceKm : null;
 }
 
+/** Rounds away the binary error once, which is much faster than adding in decimal arithmetic. */
 export function sumEntryCosts(entries: readonly PeriodEntry[]): number {
-  return sumAmounts(entries.map((entry) => entry.totalCost));
+  return Number(
+    entries.reduce((sum, entry) => sum + entry.totalCost, 0).toFixed(UNIT_PRICE_DECIMALS),
+  );
 }
 
 type CostFigures = Pick<PeriodFigures, 'totalCost' | 'distanceKm' | 'costPer100Km'>;

@@ -1,10 +1,7 @@
 import { ENTRY_KINDS, type Vehicle } from '@tankwatt/contract';
 
-import {
-  calculateConsumptionTrend,
-  type ConsumptionTrend,
-  type DatedInterval,
-} from './consumption-trend';
+import { findConsumptionIntervals, type ConsumptionEntry } from './consumption';
+import { calculateConsumptionTrend, type ConsumptionTrend } from './consumption-trend';
 import {
   addMonthsToMonth,
   getIsoMonth,
@@ -61,16 +58,18 @@ export function getMonthlyPeriod(lastMonth: IsoMonth, monthCount: number): Month
 }
 
 /**
- * `entries` are ordered oldest first, and include the readings on either side of `period`.
- * `intervals` are those that end in `period`.
+ * `entries` are ordered oldest first. They include the readings on either side of `period`, and
+ * all of each full-to-full interval that ends in it.
  */
 export function calculateVehicleFigures(
   vehicle: Vehicle,
-  entries: readonly PeriodEntry[],
-  intervals: readonly DatedInterval[],
+  entries: readonly (PeriodEntry & ConsumptionEntry)[],
   period: MonthlyPeriod,
 ): VehicleFigures {
   const periodEntries = entries.filter((entry) => isDateInRange(entry.localDate, period.range));
+  const intervals = findConsumptionIntervals(entries, vehicle.kind).filter(({ endEntry }) =>
+    isDateInRange(endEntry.localDate, period.range),
+  );
   const hasEarlierEntry = entries.some((entry) => entry.localDate < period.range.startDate);
   return {
     total: calculateSplitFigures(vehicle, entries, period.range),

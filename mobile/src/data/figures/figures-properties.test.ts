@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { createHistoryArbitrary } from '../../../test/history-arbitrary';
 import { createTestDataContext, seedRecords } from '../../../test/test-database';
 import { findConsumptionIntervals } from '../../domain/consumption';
-import { isDateInRange } from '../../domain/dates';
 import { estimateOdometerReadings } from '../../domain/odometer';
 import { calculateVehicleFigures, getMonthlyPeriod } from '../../domain/vehicle-figures';
 import { deriveEntryColumns } from '../records/entry-columns';
@@ -86,12 +85,8 @@ describe('the indexed reads and a calculation over the whole history', () => {
     const period = getMonthlyPeriod(lastMonth, monthCount);
 
     assertForHistories(anyHistories, (vehicle, entries) => {
-      const intervals = findConsumptionIntervals(entries, vehicle.kind).filter(({ endEntry }) =>
-        isDateInRange(endEntry.localDate, period.range),
-      );
-
       expect(getVehicleFigures(database, vehicle, period)).toEqual(
-        calculateVehicleFigures(vehicle, entries, intervals, period),
+        calculateVehicleFigures(vehicle, entries, period),
       );
     });
   });

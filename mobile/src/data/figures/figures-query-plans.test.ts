@@ -2,9 +2,9 @@ import { buildEntry, buildVehicle, SECOND_VEHICLE_ID } from '../../../test/build
 import { explainQueries, listUsedIndexes } from '../../../test/query-plan';
 import { createTestDataContext } from '../../../test/test-database';
 import { getMonthlyPeriod } from '../../domain/vehicle-figures';
-import { getEntryConsumptions, listConsumptionIntervals } from './consumption-repository';
+import { getEntryConsumptions } from './consumption-repository';
 import { getLifetimeFigures } from './lifetime-repository';
-import { listPeriodEntries } from './period-repository';
+import { getPeriodFigures } from './period-repository';
 import { getStatistics, getVehicleFigures } from './statistics-repository';
 
 const VEHICLES = [buildVehicle(), buildVehicle({ id: SECOND_VEHICLE_ID })];
@@ -41,7 +41,7 @@ describe('the query plans of the figures', () => {
 
   it('finds the readings around a period in the index of each odometer', async () => {
     const steps = await explainEntryReads((database) =>
-      listPeriodEntries(database, VEHICLES, PERIOD.range),
+      getPeriodFigures(database, VEHICLES[0], PERIOD.range),
     );
 
     expect(listUsedIndexes(steps)).toEqual([
@@ -52,9 +52,7 @@ describe('the query plans of the figures', () => {
   });
 
   it('finds neighbouring full entries in the index of full entries', async () => {
-    const steps = await explainEntryReads((database) =>
-      listConsumptionIntervals(database, VEHICLES, PERIOD.range),
-    );
+    const steps = await explainEntryReads((database) => getStatistics(database, VEHICLES, PERIOD));
 
     expect(listUsedIndexes(steps.filter((step) => step.startsWith('SEARCH other')))).toEqual([
       'entries_full',

@@ -1,8 +1,7 @@
 import { buildCharge, buildEntry, buildVehicle } from '../../../test/builders';
 import { createTestDataContext } from '../../../test/test-database';
-import { getCurrentOdometer, getDrivingPace } from './odometer-repository';
+import { getCurrentOdometer, listRecentReadings } from './odometer-repository';
 
-const TODAY = '2027-03-22';
 const buildReading = (date, odometer) => buildEntry({ dateTime: `${date}T08:00:00Z`, odometer });
 
 describe('getCurrentOdometer', () => {
@@ -35,31 +34,27 @@ describe('getCurrentOdometer', () => {
   });
 });
 
-describe('getDrivingPace', () => {
-  it('uses only the readings of the last 90 days', async () => {
-    const entries = [
-      buildReading('2026-12-21', 10_001),
-      buildReading('2027-03-01', 10_400),
-      buildReading('2027-03-11', 10_900),
-    ];
+describe('listRecentReadings', () => {
+  const entries = [
+    buildReading('2027-02-28', 10_100),
+    buildReading('2027-03-01', 10_400),
+    buildReading('2027-03-11', 10_900),
+  ];
+
+  it('returns the readings from startDate on', async () => {
     const { database } = await createTestDataContext({ entries });
 
-    expect(getDrivingPace(database, buildVehicle(), TODAY)).toBe(50);
+    expect(listRecentReadings(database, buildVehicle(), '2027-03-01')).toEqual([
+      { date: '2027-03-01', odometerKm: 10_400 },
+      { date: '2027-03-11', odometerKm: 10_900 },
+    ]);
   });
 
-  it.each([
-    ['no reading', []],
-    [
-      'readings of one date',
-      [buildReading('2027-03-01', 10_400), buildReading('2027-03-01', 10_900)],
-    ],
-    [
-      'an unchanged odometer',
-      [buildReading('2027-03-01', 10_400), buildReading('2027-03-11', 10_400)],
-    ],
-  ])('returns null for %s', async (_, entries) => {
+  it('returns the latest reading when it precedes startDate', async () => {
     const { database } = await createTestDataContext({ entries });
 
-    expect(getDrivingPace(database, buildVehicle(), TODAY)).toBeNull();
+    expect(listRecentReadings(database, buildVehicle(), '2027-09-01')).toEqual([
+      { date: '2027-03-11', odometerKm: 10_900 },
+    ]);
   });
 });

@@ -6,15 +6,13 @@ import { estimateOdometerReadings, type OdometerReading } from '../../domain/odo
 import type { Database } from '../../platform/database';
 import { ENTRY_SORT_KEYS } from '../records/entry-conditions';
 import { entries } from '../schema/entries';
-import { ODOMETER_COLUMNS, selectPeriodRowIds } from './entry-selections';
+import { LAST_DATE, ODOMETER_COLUMNS, selectPeriodRowIds } from './entry-selections';
 
 export interface CurrentOdometer {
   odometerKm: number;
   /** Null when the reading is the start odometer. */
   date: IsoDate | null;
 }
-
-const LAST_DATE = '9999-12-31';
 
 /** Returns the readings from `startDate` on, oldest first, or only the latest if it is earlier. */
 export function listRecentReadings(

@@ -1,21 +1,28 @@
 import type { EntryKind, Vehicle } from '@tankwatt/contract';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
+import type { ConsumptionEntry } from '../../domain/consumption';
 import type { DateRange } from '../../domain/dates';
+import type { PeriodEntry } from '../../domain/period-figures';
 import {
   calculateVehicleFigures,
   type MonthlyPeriod,
   type VehicleFigures,
 } from '../../domain/vehicle-figures';
 import type { Database } from '../../platform/database';
-import { isRecordedInRange } from '../records/entry-conditions';
+import { ENTRY_SORT_KEYS, isRecordedInRange } from '../records/entry-conditions';
 import { isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';
 import { fuelTypes } from '../schema/fuel-types';
 import { sumServiceCostsByVehicle } from '../service-records/service-records-repository';
 import type { ListedVehicle } from '../vehicles/vehicles-repository';
-import { listConsumptionIntervals } from './consumption-repository';
-import { listPeriodEntries } from './period-repository';
+import {
+  CONSUMPTION_COLUMNS,
+  LAST_DATE,
+  PERIOD_COLUMNS,
+  selectOpenIntervalRowIds,
+  selectPeriodRowIds,
+} from './entry-selections';
 
 export interface FuelTypeSpending {
   fuelTypeId: string;
@@ -45,34 +52,46 @@ export function getVehicleFigures(
   vehicle: Vehicle,
   period: MonthlyPeriod,
 ): VehicleFigures {
-  const periodEntries = listPeriodEntries(database, [vehicle], period.range);
-  const intervals = listConsumptionIntervals(database, [vehicle], period.range);
-  return calculateVehicleFigures(vehicle, periodEntries, intervals, period);
+  return calculateVehicleFigures(
+    vehicle,
+    listFigureEntries(database, [vehicle], period.range),
+    period,
+  );
 }
 
-/** Runs four statements for any number of `vehicles`. */
+/** Runs three statements for any number of `vehicles`. */
 export function getStatistics(
   database: Database,
   vehicles: readonly ListedVehicle[],
   period: MonthlyPeriod,
 ): Statistics {
-  const periodEntries = listPeriodEntries(database, vehicles, period.range);
-  const intervals = listConsumptionIntervals(database, vehicles, period.range);
+  const figureEntries = listFigureEntries(database, vehicles, period.range);
   const serviceCosts = sumServiceCostsByVehicle(database, period.range);
   return {
     period,
-    vehicles: vehicles.map((vehicle) => ({
-      ...calculateVehicleFigures(
-        vehicle,
-        periodEntries.filter((entry) => entry.vehicleId === vehicle.id),
-        intervals.filter((interval) => interval.endEntry.vehicleId === vehicle.id),
-        period,
-      ),
-      vehicle,
-      serviceCost: serviceCosts.get(vehicle.id) ?? 0,
-    })),
+    vehicles: vehicles.map((vehicle) => {
+      const vehicleEntries = figureEntries.filter((entry) => entry.vehicleId === vehicle.id);
+      const serviceCost = serviceCosts.get(vehicle.id) ?? 0;
+      return { ...calculateVehicleFigures(vehicle, vehicleEntries, period), vehicle, serviceCost };
+    }),
     fuelTypes: listFuelTypeSpending(database, vehicles, period.range),
   };
+}
+
+/** Includes all later entries, which can be top-ups. The screens' ranges end this month. */
+function listFigureEntries(
+  database: Database,
+  vehicles: readonly Vehicle[],
+  range: DateRange,
+): (PeriodEntry & ConsumptionEntry & { vehicleId: string })[] {
+  const periodRowIds = selectPeriodRowIds(vehicles, { ...range, endDate: LAST_DATE });
+  const intervalRowIds = selectOpenIntervalRowIds(vehicles, range);
+  return database
+    .select({ ...PERIOD_COLUMNS, ...CONSUMPTION_COLUMNS, vehicleId: entries.vehicleId })
+    .from(entries)
+    .where(sql`rowid in (${intervalRowIds} union all ${periodRowIds})`)
+    .orderBy(...ENTRY_SORT_KEYS)
+    .all();
 }
 
 function listFuelTypeSpending(
