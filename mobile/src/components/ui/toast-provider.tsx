@@ -9,17 +9,17 @@ import { Toast, type ToastContent } from './toast';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;
-/** Clears the tab bar and a screen's pinned button. */
-const BOTTOM_OFFSET = 80;
 
 type ShowToast = (content: ToastContent) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+export const ToastOffsetContext = createContext<((bottomOffset: number) => void) | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastContent | null>(null);
+  const [bottomOffset, setBottomOffset] = useState(0);
 
   useEffect(() => {
     if (toast === null) return;
@@ -44,13 +44,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <ToastOffsetContext value={setBottomOffset}>{children}</ToastOffsetContext>
       {toast && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
           style={[
             styles.position,
-            { bottom: insets.bottom + BOTTOM_OFFSET },
+            { bottom: Math.max(bottomOffset, insets.bottom) + SPACING.sm },
             !toast.onUndo && !toast.action && styles.nonInteractive,
           ]}
         >

@@ -9,6 +9,7 @@ import { Chip } from '../ui/chip';
 import { IconTile } from '../ui/icon-tile';
 import { SelectSheet, type SelectOption } from '../ui/select-sheet';
 import { TextButton } from '../ui/text-button';
+import { useIsCompactScreen } from '../ui/use-is-compact-screen';
 import { createVehicleOption } from './vehicle-option';
 
 interface VehicleSelectorProps {
@@ -32,6 +33,7 @@ export function VehicleSelector({
   canAddVehicle = false,
 }: VehicleSelectorProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
   const [isOpen, setIsOpen] = useState(false);
   const selectedVehicle = vehicles.find((vehicle) => vehicle.id === selectedVehicleId);
   const label = selectedVehicle?.name ?? t('common.allVehicles');
@@ -52,7 +54,7 @@ export function VehicleSelector({
       <Chip
         label={label}
         accessibilityLabel={`${t('common.vehicle')}, ${label}`}
-        icon={hasIcon ? CarFront : undefined}
+        icon={hasIcon && !isCompact ? CarFront : undefined}
         trailingIcon={ChevronDown}
         onPress={() => setIsOpen(true)}
       />

@@ -1,11 +1,11 @@
 import { Redirect } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AdBanner } from '../../components/ads/ad-banner';
 import { TabBar } from '../../components/navigation/tab-bar';
 import { useLayoutDirectionReload } from '../../components/navigation/use-layout-direction-reload';
+import { ToastAnchor } from '../../components/ui/toast-anchor';
 import { useIsOnboarded } from '../../data/device-state/device-state-hooks';
 import { useTheme } from '../../theme/theme-provider';
 
@@ -25,12 +25,12 @@ function TabsFooter({ state, navigation }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const selectedRouteName = state.routes[state.index]?.name;
   return (
-    <View style={{ backgroundColor: colors.background }}>
+    <ToastAnchor style={{ backgroundColor: colors.background }}>
       {selectedRouteName !== 'more' && <AdBanner />}
       <TabBar
         selectedRouteName={selectedRouteName}
         onSelect={(routeName) => navigation.navigate(routeName, undefined, { merge: true })}
       />
-    </View>
+    </ToastAnchor>
   );
 }
