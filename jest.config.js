@@ -54,7 +54,8 @@ function createNativeProject(platform) {
     moduleNameMapper: {
       // Jest has no XMLHttpRequest; this build sends real requests to the test server.
       '^axios$': require.resolve('axios'),
-      // Metro uses the source too; the compiled copy has no worklet directives.
+      // Metro uses these sources too; the worklets in the compiled copies do not run.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

@@ -32,6 +32,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
 
+jest.mock(
+  '@gorhom/bottom-sheet/src/components/bottomSheet',
+  () => jest.requireActual('./fake-bottom-sheet').FakeBottomSheet,
+);
+jest.mock('@gorhom/bottom-sheet/src/components/bottomSheetScrollable', () => ({
+  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
+}));
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
