@@ -4,6 +4,7 @@ import { OverlayProvider } from '../components/ui/overlay-provider';
 import { useSettings } from '../data/settings/settings-hooks';
 import { SettingsProvider } from '../data/settings/settings-provider';
 import { ReminderNotifications } from '../notifications/reminder-notifications';
+import { FeedbackQueue } from '../sync/feedback/feedback-queue';
 import { SyncProvider } from '../sync/sync-provider';
 import { AppearanceProviders } from './appearance-providers';
 import { RootStack } from './root-stack';
@@ -16,6 +17,7 @@ export function RootLayout(): ReactElement {
           <OverlayProvider>
             <RootStack />
             <ReminderNotifications />
+            <FeedbackQueue />
           </OverlayProvider>
         </SyncProvider>
       </StoredAppearanceProviders>
