@@ -35,15 +35,14 @@ CREATE TABLE "rate_limit_counters" (
 );
 --> statement-breakpoint
 CREATE TABLE "records" (
+	"key" text collate "C" PRIMARY KEY NOT NULL,
 	"account_id" uuid NOT NULL,
 	"type" text NOT NULL,
-	"id" text NOT NULL,
 	"sequence" bigint NOT NULL,
 	"record" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"clamped_from" text,
-	"expires_at" timestamp with time zone,
-	CONSTRAINT "records_account_id_type_id_pk" PRIMARY KEY("account_id","type","id")
+	"expires_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "tokens" (

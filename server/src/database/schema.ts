@@ -7,7 +7,6 @@ import {
   index,
   integer,
   pgTable,
-  primaryKey,
   text,
   timestamp,
   uuid,
@@ -21,6 +20,8 @@ const recordJson = customType<{ data: Change['record']; driverData: string }>({
   toDriver: (record) => JSON.stringify(record),
   fromDriver: (json) => JSON.parse(json) as Change['record'],
 });
+
+const bytewiseText = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
 
 export const accounts = pgTable('accounts', {
   id: uuid('id').primaryKey().defaultRandom(),
@@ -67,11 +68,15 @@ export const rateLimitCounters = pgTable('rate_limit_counters', {
 export const records = pgTable(
   'records',
   {
+    /**
+     * `ACCOUNT_ID/TYPE/ID`. With a composite key, PostgreSQL scans the whole account for each
+     * lookup while its statistics do not know the account yet, as during a first upload.
+     */
+    key: bytewiseText('key').primaryKey(),
     accountId: uuid('account_id')
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
     type: text('type').$type<RecordType>().notNull(),
-    id: text('id').notNull(),
     sequence: bigint('sequence', { mode: 'number' }).notNull(),
     record: recordJson('record').notNull(),
     deleted: boolean('deleted').notNull(),
@@ -79,7 +84,6 @@ export const records = pgTable(
     expiresAt: timestamp('expires_at', WITH_TIME_ZONE),
   },
   (table) => [
-    primaryKey({ columns: [table.accountId, table.type, table.id] }),
     index().on(table.accountId, table.sequence),
     index().on(table.expiresAt).where(isNotNull(table.expiresAt)),
   ],

@@ -1,3 +1,4 @@
+import type { RecordType } from '@tankwatt/contract';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../../database/database';
@@ -12,24 +13,30 @@ const storedRecordColumns = {
   expiresAt: records.expiresAt,
 };
 
+export function getRowKey(accountId: string, type: RecordType, id: string): string {
+  return `${accountId}/${type}/${id}`;
+}
+
 /** Binds one array per column, so that the statement's size does not depend on the row count. */
 async function upsertRecords(
   transaction: Transaction,
   accountId: string,
   rows: readonly StoredRecord[],
 ): Promise<void> {
+  // An array parameter would escape every quotation mark of the JSON, which is slow.
+  const jsonLines = rows.map((row) => JSON.stringify(row.record)).join('\n');
   await transaction.execute(sql`
-    insert into records (account_id, type, id, sequence, record, deleted, clamped_from, expires_at)
+    insert into records (account_id, key, type, sequence, record, deleted, clamped_from, expires_at)
     select ${accountId}, * from unnest(
+      ${sql.param(rows.map((row) => getRowKey(accountId, row.type, row.record.id)))}::text[],
       ${sql.param(rows.map((row) => row.type))}::text[],
-      ${sql.param(rows.map((row) => row.record.id))}::text[],
       ${sql.param(rows.map((row) => row.sequence))}::bigint[],
-      ${sql.param(rows.map((row) => JSON.stringify(row.record)))}::text[],
+      string_to_array(${jsonLines}, chr(10)),
       ${sql.param(rows.map((row) => row.record.deleted))}::boolean[],
       ${sql.param(rows.map((row) => row.clampedFrom))}::text[],
       ${sql.param(rows.map((row) => row.expiresAt))}::timestamptz[]
     )
-    on conflict (account_id, type, id) do update set
+    on conflict (key) do update set
       sequence = excluded.sequence,
       record = excluded.record,
       deleted = excluded.deleted,
@@ -67,16 +74,11 @@ export async function lockAccount(
 
     async findRecords(changes) {
       if (changes.length === 0) return [];
-      const isRequested = sql`(${records.type}, ${records.id}) in (
-        select * from unnest(
-          ${sql.param(changes.map((change) => change.type))}::text[],
-          ${sql.param(changes.map((change) => change.record.id))}::text[]
-        )
-      )`;
+      const keys = changes.map(({ type, record }) => getRowKey(accountId, type, record.id));
       const rows = await transaction
         .select(storedRecordColumns)
         .from(records)
-        .where(and(isInAccount, isRequested));
+        .where(sql`${records.key} = any(${sql.param(keys)})`);
       return rows as StoredRecord[];
     },
 

@@ -3,7 +3,7 @@ import { and, count, eq, lte, not, sql } from 'drizzle-orm';
 
 import { runInTransaction, type Database } from '../../database/database';
 import { accounts, records } from '../../database/schema';
-import { lockAccount } from './account-transaction';
+import { getRowKey, lockAccount } from './account-transaction';
 import type { SyncRepository } from './types';
 
 export function createSyncRepository(database: Database): SyncRepository {
@@ -27,9 +27,7 @@ export function createSyncRepository(database: Database): SyncRepository {
       const [row] = await database
         .select({ record: records.record })
         .from(records)
-        .where(
-          and(eq(records.accountId, accountId), eq(records.type, 'setting'), eq(records.id, key)),
-        );
+        .where(eq(records.key, getRowKey(accountId, 'setting', key)));
       return row === undefined ? null : (row.record as RecordByType['setting']);
     },
 
