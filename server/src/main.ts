@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { systemClock } from './clock';
 import { parseConfig, serverConfigSchema } from './config';
 import { createServer } from './create-server';
@@ -19,12 +21,11 @@ runCommand(async () => {
     log: { level: config.LOG_LEVEL },
   });
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => {
-      server.log.info({ signal }, 'Shutting down');
-      void server.close();
-    });
-  }
-  server.addHook('onClose', () => database.$client.end());
+  const shutdownSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await server.listen({ host: config.HOST, port: config.PORT });
+
+  await shutdownSignal;
+  server.log.info('Shutting down');
+  await server.close();
+  await database.$client.end();
 });
