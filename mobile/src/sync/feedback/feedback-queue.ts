@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDataChangeListener } from '../../data/data-changes';
 import { useDataContext } from '../../data/data-provider';
 import { useRefreshFeedbackItems } from '../../data/feedback/feedback-hooks';
-import { findOldestQueuedFeedbackItem } from '../../data/feedback/feedback-repository';
 import { useServices } from '../../platform/services';
 import { useForegroundListener } from '../../platform/use-foreground-listener';
 import { ApiError } from '../api/api-error';
@@ -44,7 +43,7 @@ export function FeedbackQueue(): null {
   });
 
   function requestRun(): void {
-    if (findOldestQueuedFeedbackItem(database) !== null) void refetch();
+    void refetch();
   }
 
   const handleOnline = useEffectEvent(requestRun);
