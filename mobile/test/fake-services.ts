@@ -28,6 +28,7 @@ export function buildDeviceLocale(overrides: Partial<DeviceLocale> = {}): Device
 export function createFakeSystemUi(): jest.Mocked<SystemUi> {
   return {
     hideSplashScreen: jest.fn(),
+    interceptBackButton: jest.fn().mockReturnValue(() => {}),
     openSettings: jest.fn().mockResolvedValue(undefined),
     openUrl: jest.fn().mockResolvedValue(undefined),
     playHaptic: jest.fn(),

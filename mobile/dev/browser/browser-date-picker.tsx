@@ -3,7 +3,6 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -78,7 +77,7 @@ function TimeRow({
   const { colors } = useTheme();
   return (
     <View style={[styles.row, styles.timeRow]}>
-      <Clock size={20} color={colors.textSecondary} />
+      <Text variant="bodyLargeStrong">Time</Text>
       <input
         type="time"
         aria-label="Time"

@@ -5,6 +5,13 @@ import { DIRECTION_STORAGE_KEY } from './preview-options';
 export const browserSystemUi: SystemUi = {
   // A page has no splash screen. Playwright waits for this attribute.
   hideSplashScreen: () => document.body.setAttribute('data-ready', ''),
+  interceptBackButton: (listener) => {
+    function handleKeyDown(event: KeyboardEvent): void {
+      if (event.key === 'Escape') listener();
+    }
+    window.addEventListener('keydown', handleKeyDown);
+    return () => window.removeEventListener('keydown', handleKeyDown);
+  },
   openSettings: async () => window.alert('On a phone this opens the system settings.'),
   openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
   playHaptic: () => {},

@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance, I18nManager } from 'react-native';
+import { Appearance, BackHandler, I18nManager } from 'react-native';
 
 import { createExpoSystemUi } from './expo-system-ui';
 
@@ -68,4 +68,15 @@ it.each([
   expect(allowRtl).toHaveBeenCalledWith(expected);
   expect(forceRtl).toHaveBeenCalledWith(expected);
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+it('consumes a press of the back button that it intercepts', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const listener = jest.fn();
+  createExpoSystemUi().interceptBackButton(listener);
+
+  const [, pressBackButton] = addEventListener.mock.lastCall;
+
+  expect(pressBackButton()).toBe(true);
+  expect(listener).toHaveBeenCalledTimes(1);
 });

@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance, I18nManager } from 'react-native';
+import { Appearance, BackHandler, I18nManager } from 'react-native';
 
 import type { HapticEffect, SystemUi } from './system-ui';
 
@@ -25,6 +25,13 @@ export function createExpoSystemUi(): SystemUi {
 
   return {
     hideSplashScreen: () => SplashScreen.hide(),
+    interceptBackButton: (listener) => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        listener();
+        return true;
+      });
+      return () => subscription.remove();
+    },
     openSettings: () => Linking.openSettings(),
     openUrl: async (url) => {
       await Linking.openURL(url);

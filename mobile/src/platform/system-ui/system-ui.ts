@@ -5,6 +5,8 @@ export type LayoutDirection = 'ltr' | 'rtl';
 
 export interface SystemUi {
   hideSplashScreen: () => void;
+  /** Calls `listener` in place of Android's back navigation. Returns the unsubscribe function. */
+  interceptBackButton: (listener: () => void) => () => void;
   openSettings: () => Promise<void>;
   openUrl: (url: string) => Promise<void>;
   playHaptic: (effect: HapticEffect) => void;
