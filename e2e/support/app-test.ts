@@ -26,7 +26,17 @@ function collectConsoleErrors(page: Page, errors: string[]): void {
   });
 }
 
+/** Without Metro's sockets, a source edit cannot reload the page during a test. */
+async function blockHotReload(page: Page): Promise<void> {
+  await page.routeWebSocket(/\/(hot|message)\b/, () => {});
+}
+
 export const test = baseTest.extend<AppFixtures>({
+  page: async ({ page }, provide) => {
+    await blockHotReload(page);
+    await provide(page);
+  },
+
   consoleErrors: [
     async ({ page }, provide) => {
       const errors: string[] = [];
@@ -43,6 +53,7 @@ export const test = baseTest.extend<AppFixtures>({
 
   openSecondDevice: async ({ browser, consoleErrors }, provide) => {
     const page = await browser.newPage();
+    await blockHotReload(page);
     collectConsoleErrors(page, consoleErrors);
     await provide(async (scenario = {}) => {
       await openPreview(page, scenario);

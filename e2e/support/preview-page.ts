@@ -47,8 +47,6 @@ export async function openPreview(page: Page, scenario: AppScenario): Promise<vo
     },
     [options, storageItems] as const,
   );
-  // Without Metro's sockets, a source edit cannot reload the page during a test.
-  await page.routeWebSocket(/\/(hot|message)\b/, () => {});
 
   await page.goto(scenario.route ?? '/', { timeout: LAUNCH_TIMEOUT_MS });
   if (!scenario.showsNotifications) {

@@ -1,0 +1,13 @@
+import type { Locator } from '@playwright/test';
+
+/** Drags from the centre of `target`; a negative `distancePx` goes left. */
+export async function swipeHorizontally(target: Locator, distancePx: number): Promise<void> {
+  const { mouse } = target.page();
+  await target.hover();
+  const { x, y, width, height } = await target.evaluate((element) =>
+    element.getBoundingClientRect(),
+  );
+  await mouse.down();
+  await mouse.move(x + width / 2 + distancePx, y + height / 2, { steps: 12 });
+  await mouse.up();
+}
