@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 
 import { useTheme } from '../../theme/theme-provider';
@@ -35,22 +36,25 @@ export function BarPlot({ series, monthCount, scale, width, height }: PlotProps)
     })),
   );
 
+  // The library applies initialSpacing as two nested paddings, so a transform sets the offset.
   return (
     <PlotLayer isMirrored={layoutDirection === 'rtl'}>
-      <BarChart
-        {...DATA_ONLY_CHART_PROPS}
-        data={groups.flat()}
-        maxValue={scale.maximum}
-        width={width}
-        height={height}
-        initialSpacing={groupSpacing / 2}
-        endSpacing={0}
-        barWidth={barWidth}
-        minHeight={MINIMUM_BAR_HEIGHT}
-        barBorderTopLeftRadius={barRadius}
-        barBorderTopRightRadius={barRadius}
-        disablePress
-      />
+      <View style={{ transform: [{ translateX: groupSpacing / 2 }] }}>
+        <BarChart
+          {...DATA_ONLY_CHART_PROPS}
+          data={groups.flat()}
+          maxValue={scale.maximum}
+          width={width}
+          height={height}
+          initialSpacing={0}
+          endSpacing={0}
+          barWidth={barWidth}
+          minHeight={MINIMUM_BAR_HEIGHT}
+          barBorderTopLeftRadius={barRadius}
+          barBorderTopRightRadius={barRadius}
+          disablePress
+        />
+      </View>
     </PlotLayer>
   );
 }

@@ -26,16 +26,16 @@ export function ChartLegend({ series, selection, formatValue }: ChartLegendProps
         const { color, hasSquareMarker } = getSeriesAppearance(colorIndex, colorScheme);
         return (
           <View key={colorIndex} accessible style={styles.item}>
-            <View
-              style={[
-                styles.marker,
-                hasSquareMarker && styles.squareMarker,
-                { backgroundColor: color },
-              ]}
-            />
-            <Text variant="bodySmall" style={styles.label}>
-              {label}
-            </Text>
+            <View style={styles.name}>
+              <View
+                style={[
+                  styles.marker,
+                  hasSquareMarker && styles.squareMarker,
+                  { backgroundColor: color },
+                ]}
+              />
+              <Text variant="bodySmall">{label}</Text>
+            </View>
             <Text variant="labelLarge" isNumeric>
               {formatFigure(values[monthIndex] ?? null, formatValue)}
             </Text>
@@ -48,8 +48,13 @@ export function ChartLegend({ series, selection, formatValue }: ChartLegendProps
 
 const styles = StyleSheet.create({
   legend: { gap: SPACING.xs },
-  item: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  item: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   marker: { width: 10, height: 10, borderRadius: RADII.full },
   squareMarker: { borderRadius: 2 },
-  label: { flexGrow: 1, flexBasis: '35%' },
 });

@@ -13,11 +13,13 @@ const LINE_THICKNESS = 2.5;
 export function LinePlot({ series, monthCount, scale, width, height }: PlotProps): ReactElement {
   const { colorScheme, layoutDirection } = useTheme();
   const monthWidth = width / monthCount;
+  // The library clips at its baseline, so the plot extends one marker below the lowest tick.
+  const baseline = scale.minimum - ((scale.maximum - scale.minimum) * MARKER_SIZE) / height;
 
   const dataSet = series.map(({ colorIndex, values }): DataSet => {
     const { color, hasSquareMarker } = getSeriesAppearance(colorIndex, colorScheme);
     return {
-      data: values.map((value) => (value === null ? {} : { value: value - scale.minimum })),
+      data: values.map((value) => (value === null ? {} : { value: value - baseline })),
       color,
       dataPointsColor: color,
       dataPointsShape: hasSquareMarker ? 'rectangular' : 'circular',
@@ -32,9 +34,9 @@ export function LinePlot({ series, monthCount, scale, width, height }: PlotProps
         {...DATA_ONLY_CHART_PROPS}
         dataSet={dataSet}
         interpolateMissingValues={false}
-        maxValue={scale.maximum - scale.minimum}
+        maxValue={scale.maximum - baseline}
         width={width}
-        height={height}
+        height={height + MARKER_SIZE}
         initialSpacing={monthWidth / 2}
         spacing={monthWidth}
         endSpacing={-monthWidth / 2}

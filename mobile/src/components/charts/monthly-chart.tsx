@@ -58,7 +58,7 @@ export function MonthlyChart({
                 key={month}
                 style={[
                   styles.highlight,
-                  month === selectedMonth && { backgroundColor: colors.background },
+                  month === selectedMonth && { backgroundColor: colors.surfaceVariant },
                 ]}
               />
             ))}
@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
     width: '100%',
     flexDirection: 'row',
   },
-  highlight: { flex: 1, borderRadius: RADII.sm },
+  highlight: { flex: 1, borderRadius: RADII.sm, opacity: 0.5 },
   gridlines: { position: 'absolute', width: '100%', justifyContent: 'space-between' },
 });

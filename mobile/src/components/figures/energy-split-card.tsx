@@ -23,13 +23,13 @@ interface EnergySplitCardProps {
 
 /** A REEV's distance on battery and on fuel, or its spending on each without electric readings. */
 export function EnergySplitCard({ split, breakEven }: EnergySplitCardProps): ReactElement {
+  const isElectricOnly = split.charge.distanceKm !== null && split.fuel.distanceKm === null;
   return (
     <Card>
       <ShareBar split={split} />
       <Columns>
-        {SHARE_KINDS.map((kind) => (
-          <ShareFigures key={kind} kind={kind} share={split[kind]} />
-        ))}
+        <ShareFigures kind="charge" share={split.charge} />
+        {!isElectricOnly && <ShareFigures kind="fuel" share={split.fuel} />}
       </Columns>
       <Divider />
       <EnergySplitNote split={split} breakEven={breakEven} />
