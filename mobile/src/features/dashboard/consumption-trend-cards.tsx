@@ -54,6 +54,7 @@ function ConsumptionTrendCard({
   const series = createSeries(vehicle, trend);
   const selection = useMonthSelection(months, (index) => series.values[index] !== null);
   const monthIndex = months.indexOf(selection.selectedMonth);
+  const hasTwoMonths = series.values.filter((value) => value !== null).length >= 2;
   const rating = rateConsumption(trend, monthIndex);
   const label =
     vehicle.kind === 'reev' ? t(`statistics.consumption.${trend.kind}`) : t('common.consumption');
@@ -71,13 +72,15 @@ function ConsumptionTrendCard({
         </View>
         {rating !== null && <RatingBadge rating={rating} />}
       </View>
-      <MonthlyChart
-        type="line"
-        series={[series]}
-        selection={selection}
-        formatValue={formatValue}
-        plotHeight={PLOT_HEIGHT}
-      />
+      {hasTwoMonths && (
+        <MonthlyChart
+          type="line"
+          series={[series]}
+          selection={selection}
+          formatValue={formatValue}
+          plotHeight={PLOT_HEIGHT}
+        />
+      )}
     </Card>
   );
 }

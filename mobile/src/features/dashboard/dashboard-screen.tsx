@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ErrorState } from '../../components/ui/error-state';
 import { IconButton } from '../../components/ui/icon-button';
@@ -20,7 +20,9 @@ import { getIsoMonth } from '../../domain/dates';
 import { useFormatter } from '../../i18n/localization-provider';
 import { useServices } from '../../platform/services';
 import { useToday } from '../../platform/use-today';
+import { COMPACT_SCREEN_WIDTH } from '../../theme/metrics';
 import { DashboardSkeleton } from './dashboard-skeleton';
+import { ImportLink } from './import-link';
 import { VehicleDashboard } from './vehicle-dashboard';
 
 export function DashboardScreen(): ReactElement {
@@ -63,6 +65,7 @@ function HeaderActions({ vehicles, selectedVehicleId }: HeaderActionsProps): Rea
   const { t } = useTranslation();
   const selectVehicleMutation = useSelectVehicleMutation();
   const showSaveError = useShowSaveError();
+  const isCompact = useWindowDimensions().width < COMPACT_SCREEN_WIDTH;
   return (
     <>
       <VehicleSelector
@@ -71,7 +74,7 @@ function HeaderActions({ vehicles, selectedVehicleId }: HeaderActionsProps): Rea
         onSelect={(vehicleId) =>
           selectVehicleMutation.mutate(vehicleId, { onError: showSaveError })
         }
-        hasIcon
+        hasIcon={!isCompact}
         canAddVehicle
       />
       <IconButton
@@ -91,7 +94,7 @@ function NoVehicleState(): ReactElement {
     <>
       <AddFirstVehicleCard />
       <View>
-        <TextButton label={t('dashboard.importHistory')} onPress={() => router.push('/import')} />
+        <ImportLink />
         {hasServer && (
           <TextButton
             label={t('dashboard.signIn')}

@@ -20,6 +20,7 @@ import { useFormatter } from '../../i18n/localization-provider';
 import { useToday } from '../../platform/use-today';
 import { ConsumptionTrendCards } from './consumption-trend-cards';
 import { DashboardSkeleton } from './dashboard-skeleton';
+import { ImportLink } from './import-link';
 import { MonthSummary } from './month-summary';
 
 const LATEST_ENTRY_COUNT = 3;
@@ -47,6 +48,7 @@ export function VehicleDashboard({ vehicle, month }: VehicleDashboardProps): Rea
       <>
         <FirstEntryCard vehicleId={vehicle.id} />
         <NextReminderCard vehicleId={vehicle.id} />
+        <ImportLink />
       </>
     );
   }
