@@ -16,11 +16,12 @@ const { result } = concurrently(
       name: 'app',
       command: `npm run --silent start --workspace mobile/dev -- --port ${PREVIEW_PORT}`,
       // The app uses none of Expo's online services.
-      env: { EXPO_OFFLINE: '1' },
+      env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_DEV_API_PORT: process.env.PORT },
+      // Expo needs the terminal itself for its QR code and keyboard shortcuts.
+      raw: true,
     },
   ],
-  // Expo needs the terminal itself for its QR code and keyboard shortcuts.
-  { raw: true, killOthersOn: ['success', 'failure'] },
+  { killOthersOn: ['success', 'failure'] },
 );
 
 result.catch(() => {

@@ -18,6 +18,9 @@ export const ANDROID_BUNDLE_TARGET_MEGABYTES = 11;
 
 const MOBILE_DIRECTORY = path.join(__dirname, '../mobile');
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
+/** The Hermes compiler has no build for Linux on Arm, so there the bundles stay JavaScript. */
+const BYTECODE_ARGUMENTS =
+  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
 function readOutputJson<Content>(fileName: string): Content {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8'));
@@ -28,7 +31,13 @@ export function exportNativeBundles(platforms: NativePlatform[]): void {
   const platformArguments = platforms.flatMap((platform) => ['--platform', platform]);
   execFileSync(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '--source-maps', ...platformArguments],
+    [
+      require.resolve('expo/bin/cli'),
+      'export',
+      '--source-maps',
+      ...BYTECODE_ARGUMENTS,
+      ...platformArguments,
+    ],
     {
       cwd: MOBILE_DIRECTORY,
       env: { ...process.env, EXPO_OFFLINE: '1' },
