@@ -7,6 +7,7 @@ import {
   START_READING_FIELDS,
   type AdjacentReadings,
   type DatedReading,
+  type OdometerBounds,
   type OdometerChain,
 } from '../../domain/odometer-order';
 import type { Database } from '../../platform/database';
@@ -37,15 +38,15 @@ interface AdjacencyClauses {
 function createAdjacencyClauses(
   chain: OdometerChain,
   direction: Direction,
-  origin: { vehicleId: string | SQLiteColumn; instantMs: number | SQLiteColumn },
+  position: { vehicleId: string | SQLiteColumn; instantMs: number | SQLiteColumn },
 ): AdjacencyClauses {
   const { compare, sort } = DIRECTIONS[direction];
   return {
     condition: and(
       isNotDeleted(entries),
       isNotNull(entries[chain]),
-      eq(entries.vehicleId, origin.vehicleId),
-      compare(entries.instantMs, origin.instantMs),
+      eq(entries.vehicleId, position.vehicleId),
+      compare(entries.instantMs, position.instantMs),
     ),
     order: [sort(entries.instantMs), sort(entries[chain])],
   };
@@ -57,8 +58,8 @@ export function getAdjacentReadings(
   { vehicleId, dateTime, entryId }: EntryPosition,
 ): AdjacentReadings {
   function findReading(direction: Direction): DatedReading | null {
-    const origin = { vehicleId, instantMs: Date.parse(dateTime) };
-    const { condition, order } = createAdjacencyClauses(chain, direction, origin);
+    const position = { vehicleId, instantMs: Date.parse(dateTime) };
+    const { condition, order } = createAdjacencyClauses(chain, direction, position);
     const [reading = null] = database
       .select({ readingKm: sql<number>`${entries[chain]}`, date: entries.localDate })
       .from(entries)
@@ -72,33 +73,44 @@ export function getAdjacentReadings(
   return { previous: findReading('previous'), next: findReading('next') };
 }
 
+const origin = alias(entries, 'origin');
+
+function selectAdjacentReading(chain: OdometerChain, direction: Direction): SQL<number | null> {
+  const { condition, order } = createAdjacencyClauses(chain, direction, origin);
+  return sql`(select ${entries[chain]} from ${entries} where ${condition}
+    order by ${sql.join(order, sql`, `)} limit 1)`;
+}
+
+function selectChain(
+  chain: OdometerChain,
+): Record<'readingKm' | keyof OdometerBounds, SQL<number | null>> {
+  return {
+    readingKm: sql`${origin[chain]}`,
+    startKm: sql`${vehicles[START_READING_FIELDS[chain]]}`,
+    previousKm: selectAdjacentReading(chain, 'previous'),
+    nextKm: selectAdjacentReading(chain, 'next'),
+  };
+}
+
 /** Returns those of `entryIds` whose reading is out of order on either chain. */
 export function findConflictingEntryIds(
   database: Database,
   entryIds: readonly string[],
 ): Set<string> {
-  const origin = alias(entries, 'origin');
-
-  function selectReading(chain: OdometerChain, direction: Direction): SQL<number | null> {
-    const { condition, order } = createAdjacencyClauses(chain, direction, origin);
-    return sql`(select ${entries[chain]} from ${entries} where ${condition}
-      order by ${sql.join(order, sql`, `)} limit 1)`;
-  }
-
-  const conflictingRows = ODOMETER_CHAINS.flatMap((chain) =>
-    database
-      .select({
-        id: origin.id,
-        readingKm: origin[chain],
-        startKm: vehicles[START_READING_FIELDS[chain]],
-        previousKm: selectReading(chain, 'previous'),
-        nextKm: selectReading(chain, 'next'),
-      })
-      .from(origin)
-      .leftJoin(vehicles, eq(vehicles.id, origin.vehicleId))
-      .where(and(hasIdIn(origin, entryIds), isNotNull(origin[chain])))
-      .all()
-      .filter((row) => findOdometerConflict(row.readingKm, row) !== null),
-  );
+  const conflictingRows = database
+    .select({
+      id: origin.id,
+      odometer: selectChain('odometer'),
+      evOdometer: selectChain('evOdometer'),
+    })
+    .from(origin)
+    .leftJoin(vehicles, eq(vehicles.id, origin.vehicleId))
+    .where(hasIdIn(origin, entryIds))
+    .all()
+    .filter((row) =>
+      ODOMETER_CHAINS.some(
+        (chain) => findOdometerConflict(row[chain].readingKm, row[chain]) !== null,
+      ),
+    );
   return new Set(conflictingRows.map((row) => row.id));
 }
