@@ -133,8 +133,7 @@ test('refusals', async ({ openApp, page, capture }) => {
   const refusals = [
     ['too-large', Buffer.alloc(21 * 1024 * 1024), /larger than 20 MB/],
     ['too-many-rows', '1,2\n'.repeat(100_002), /more than 100,000 rows/],
-    ['not-csv', 'PK\x03\x04\x14\x00', /isn't a CSV file/],
-    ['encoding', Buffer.from('Datum;Währung', 'latin1'), /valid UTF-8/],
+    ['encoding', Buffer.from('Datum;Währung', 'latin1'), /isn't UTF-8 text/],
     ['no-records', 'Date,Total', /no rows with a date/],
   ] as const;
   await openApp({ route: '/import' });

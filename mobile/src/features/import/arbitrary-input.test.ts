@@ -69,13 +69,12 @@ describe('arbitrary input', () => {
     fc.assert(property, { seed: SEED, numRuns: 1000 });
   });
 
-  it('gives each row of an accepted file a record or an error', () => {
+  it('gives each row a record or an error', () => {
     const lineArbitrary = fc
       .array(cellArbitrary, { maxLength: 8 })
       .map((cells) => `2026-01-05,${cells.join().replace(/["\r\n]/g, '')}`);
     const property = fc.property(fc.array(lineArbitrary, { minLength: 1 }), (lines) => {
-      const { format, entries, rowErrors } = parseText(buildLubeLoggerFile(...lines));
-      fc.pre(format !== null);
+      const { entries, rowErrors } = parseText(buildLubeLoggerFile(...lines));
 
       const skippedRows = rowErrors.filter((error) => error.action === 'skipped');
       expect(entries.length + skippedRows.length).toBe(lines.length);

@@ -75,11 +75,9 @@ describe('ImportScreen', () => {
     expect(await screen.findByText(/larger than 20 MB/)).toBeOnTheScreen();
   });
 
-  it('names the line of a file in a legacy encoding', async () => {
+  it('names the encoding as the cause for a Windows-1252 file', async () => {
     await openImportFile(Uint8Array.from(Buffer.from('Date,Note\n2026-01-05,Café', 'latin1')));
 
-    expect(
-      await screen.findByText(/Line 2 has characters that aren't valid UTF-8/),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/isn't UTF-8 text/)).toBeOnTheScreen();
   });
 });

@@ -75,12 +75,6 @@ describe('a file saved again by a spreadsheet', () => {
   ])('gives the same result with %s', (_, text) => {
     expect(parseText(text, UNITS)).toMatchObject(EXPECTED_RESULT);
   });
-
-  it('gives the same result in UTF-16', () => {
-    expect(parseImportFile(encodeText(`\ufeff${FILE}`, 'utf16le'), UNITS)).toMatchObject(
-      EXPECTED_RESULT,
-    );
-  });
 });
 
 describe('a refused file', () => {
@@ -98,7 +92,8 @@ describe('a refused file', () => {
       () => encodeText(`Date,Total,Vehicle${vehicleRows.join('')}`),
       'tooManyVehicles',
     ],
-    ['that is a ZIP archive', () => encodeText('PK\x03\x04\x14\x00\x06\x00'), 'notText'],
+    ['in Windows-1252', () => encodeText(FILE, 'latin1'), 'unsupportedEncoding'],
+    ['in UTF-16', () => encodeText(`\ufeff${FILE}`, 'utf16le'), 'unsupportedEncoding'],
     ['that is empty', () => new Uint8Array(), 'noRecords'],
     ['with only a header', () => encodeText(ROWS[0].join()), 'noRecords'],
     ['of prose', () => encodeText('Dear Sam,\nthe car is fine.'), 'noRecords'],
@@ -109,11 +104,5 @@ describe('a refused file', () => {
       rowErrors: [{ rowNumber: null, action: 'refused', reason }],
       ambiguities: [],
     });
-  });
-
-  it('in a legacy encoding names the first line that cannot be decoded', () => {
-    expect(parseImportFile(encodeText(FILE, 'latin1')).rowErrors).toEqual([
-      { rowNumber: 2, action: 'refused', reason: 'unsupportedEncoding' },
-    ]);
   });
 });

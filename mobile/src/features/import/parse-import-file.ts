@@ -11,7 +11,7 @@ import { FileRefusal, type RefusalReason } from './parser/refusal';
 import type { RowError } from './parser/row-error';
 
 interface FileError {
-  rowNumber: number | null;
+  rowNumber: null;
   action: 'refused';
   reason: RefusalReason;
 }
@@ -37,11 +37,10 @@ export function parseImportFile(bytes: Uint8Array, options: ImportOptions = {}):
     return { format, vehicles, rowErrors, ambiguities: listOpenQuestions(file, options) };
   } catch (error) {
     if (!(error instanceof FileRefusal)) throw error;
-    const { lineNumber: rowNumber, reason } = error;
     return {
       format: null,
       vehicles: [],
-      rowErrors: [{ rowNumber, action: 'refused', reason }],
+      rowErrors: [{ rowNumber: null, action: 'refused', reason: error.reason }],
       ambiguities: [],
     };
   }

@@ -1,7 +1,6 @@
 import { parse } from 'papaparse';
 
 import { visitItems, type ChunkedWork } from '../../../domain/chunked-work';
-import { decodeText } from './decode-text';
 import { detectDelimiter } from './detect-delimiter';
 import { assertFileSize, FILE_LIMITS, FileRefusal } from './refusal';
 
@@ -19,6 +18,15 @@ interface RowText {
 
 const MAXIMUM_COLUMN_COUNT = 100;
 const EMPTY_ROW = /^[\s,;|"]*$/;
+
+/** On Hermes, Expo provides `TextDecoder`, for UTF-8 only. It removes a BOM. */
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new FileRefusal('unsupportedEncoding');
+  }
+}
 
 /** Returns null unless `text` is exactly one valid row. */
 function parseCells(text: string, delimiter: string): string[] | null {
@@ -79,10 +87,10 @@ function parseRow({ rowNumber, text }: RowText, delimiter: string): CsvRow {
   };
 }
 
-/** Throws `FileRefusal` when the file is over a limit or is not text. */
+/** Throws `FileRefusal` when the file is over a limit or is not UTF-8. */
 export function* readCsvRows(bytes: Uint8Array): ChunkedWork<CsvRow[]> {
   assertFileSize(bytes.length);
-  const text = decodeText(bytes);
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
   const delimiter = detectDelimiter(text);
 
   const rows: CsvRow[] = [];

@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../../components/ui/section';
 import { SegmentedControl } from '../../../components/ui/segmented-control';
-import type { ConventionQuestion, Conventions } from '../parser/import-types';
+import type { ConventionQuestion, Conventions, DecimalMark } from '../parser/import-types';
+
+type Choice = Conventions[keyof Conventions];
 
 export const CONVENTION_LABEL_KEYS = {
   dmy: 'import.choice.dayFirst',
   mdy: 'import.choice.monthFirst',
   ymd: 'import.choice.yearFirst',
-  '.': 'import.choice.decimalPoint',
-  ',': 'import.choice.decimalComma',
   km: 'units.name.km',
   mi: 'units.name.mi',
   L: 'units.name.L',
   galUS: 'units.name.galUS',
   galUK: 'import.choice.ukGallons',
   kWh: 'units.symbol.kWh',
-} as const satisfies Record<Conventions[keyof Conventions], ParseKeys>;
+} as const satisfies Record<Exclude<Choice, DecimalMark>, ParseKeys>;
 
 interface ConventionPickerProps {
   question: ConventionQuestion;
@@ -33,11 +33,17 @@ export function ConventionPicker({
 }: ConventionPickerProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`import.question.${kind}`, { example });
+
+  function getLabel(choice: Choice): string {
+    if (choice !== '.' && choice !== ',') return t(CONVENTION_LABEL_KEYS[choice]);
+    return example.includes(choice) ? t('import.choice.decimals') : t('import.choice.thousands');
+  }
+
   return (
     <Section title={title}>
       <SegmentedControl
         accessibilityLabel={title}
-        options={choices.map((value) => ({ value, label: t(CONVENTION_LABEL_KEYS[value]) }))}
+        options={choices.map((value) => ({ value, label: getLabel(value) }))}
         value={conventions[kind] ?? null}
         onChange={(value) => onAnswer({ [kind]: value })}
       />

@@ -67,7 +67,7 @@ export function PlanRows({
       {serviceRecordCount > 0 && (
         <ValueRow
           label={t('import.preview.serviceRecords')}
-          value={`${formatNumber(serviceRecordCount)} · ${formatMoney(serviceCost)}`}
+          value={`${formatNumber(serviceRecordCount)} (${formatMoney(serviceCost)})`}
         />
       )}
       {newFuelNames.length > 0 && (

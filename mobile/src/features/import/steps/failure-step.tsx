@@ -23,7 +23,7 @@ export function FailureStep({ error, onBack, onPickFile }: FailureStepProps): Re
 
   const message =
     error instanceof FileRefusal
-      ? t(`import.refusal.${error.reason}`, { ...FILE_LIMITS, lineNumber: error.lineNumber })
+      ? t(`import.refusal.${error.reason}`, FILE_LIMITS)
       : t('import.refusal.unreadable');
 
   return (

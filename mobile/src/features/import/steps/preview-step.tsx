@@ -7,11 +7,12 @@ import type { ImportOptions } from '../parser/import-types';
 import { listOpenQuestions } from '../parser/parse-rows';
 import type { ImportChoices } from '../plan/plan-import';
 import { ConventionPicker } from '../preview/convention-picker';
-import { PlanBanners } from '../preview/plan-banners';
+import { CurrencyBanner } from '../preview/currency-banner';
 import { PlanRows } from '../preview/plan-rows';
 import { PreviewHeading } from '../preview/preview-heading';
 import { RowErrorList } from '../preview/row-error-list';
 import { SummaryCard } from '../preview/summary-card';
+import { VehicleChanges } from '../preview/vehicle-changes';
 import type { ImportPreview } from '../use-import-preview';
 
 interface PreviewStepProps {
@@ -76,8 +77,9 @@ export function PreviewStep({
         {isAnswered && (
           <>
             {count > 0 && <SummaryCard summary={plan.summary} />}
-            <PlanBanners plan={plan} />
+            <CurrencyBanner currencies={plan.summary.currencies} />
             <PlanRows preview={preview} choices={choices} onAnswer={onAnswer} onChoose={onChoose} />
+            <VehicleChanges plan={plan} />
           </>
         )}
       </RowErrorList>
