@@ -42,8 +42,3 @@ export function createCellStyles(currency: string): Record<CellType, CellStyle> 
     money: createNumberStyle(getCurrencyDecimals(currency)),
   };
 }
-
-/** Excel has no time zones and exceljs writes UTC, so the recorded local time is passed as UTC. */
-export function toDateTimeCell(dateTime: string): Date {
-  return new Date(`${dateTime.slice(0, 'YYYY-MM-DDTHH:mm:ss'.length)}Z`);
-}

@@ -1,3 +1,5 @@
+import type * as ExcelJs from 'exceljs';
+
 import type { Report } from '../../../../data/reports/reports-repository';
 import { scaleProgress, type ProgressListener } from '../../../../domain/chunked-work';
 import type { ReportContext } from '../report-context';
@@ -7,15 +9,19 @@ import { addSummarySheet } from './summary-sheet';
 /** exceljs reports no progress while it serializes, which takes most of the time. */
 const PROGRESS_BEFORE_SERIALIZATION = 0.4;
 
+/** Uses the bare bundle, because the default one replaces the global Promise under Hermes. */
+function createWorkbook(): ExcelJs.Workbook {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run at launch
+  const { Workbook } = require('exceljs/dist/exceljs.bare.min.js') as typeof ExcelJs;
+  return new Workbook();
+}
+
 export async function writeExcel(
   report: Report,
   context: ReportContext,
   onProgress?: ProgressListener,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  // Imported here so that launch does not evaluate it. The default bundle would replace the
-  // global Promise under Hermes.
-  const { default: excelJs } = await import('exceljs/dist/exceljs.bare.min.js');
-  const workbook = new excelJs.Workbook();
+  const workbook = createWorkbook();
   workbook.creator = context.t('common.appName');
   workbook.title = context.t('report.title');
 

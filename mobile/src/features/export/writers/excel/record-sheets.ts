@@ -6,7 +6,7 @@ import type { ProgressListener } from '../../../../domain/chunked-work';
 import { toDistanceCell, toQuantityCell, toUnitPriceCell } from '../cell-values';
 import { appendUnit, getColumnLabels } from '../column-labels';
 import type { ReportContext } from '../report-context';
-import { toDateTimeCell } from './cell-styles';
+import { toDateTimeCell } from './excel-values';
 import { addTableSheet, type SheetColumn } from './table-sheet';
 
 export function addEntriesSheet(

@@ -1,6 +1,6 @@
 import type { CellValue, Workbook } from 'exceljs';
 
-import type { Report } from '../../../../data/reports/reports-repository';
+import type { FuelTypeTotal, Report } from '../../../../data/reports/reports-repository';
 import { roundMoney } from '../../../../domain/money';
 import { toDisplayCostPer100 } from '../../../../domain/units';
 import { getLanguage } from '../../../../i18n/languages';
@@ -9,6 +9,7 @@ import { appendUnit, getColumnLabels } from '../column-labels';
 import type { ReportContext } from '../report-context';
 import { listSubtotals } from '../subtotals';
 import { createCellStyles, FONT, HEADER_STYLE, type CellStyle, type CellType } from './cell-styles';
+import { escapeCellValue } from './excel-values';
 
 interface SummaryRow {
   cells: [value: CellValue, type: CellType][];
@@ -75,11 +76,7 @@ function buildTotalRows(report: Report, { t, formatter, settings }: ReportContex
     appendUnit(labels.totalCost, settings.currency),
   ];
 
-  function buildRow(
-    label: string,
-    amount: number,
-    total?: Report['fuelTypeTotals'][number],
-  ): SummaryRow {
+  function buildRow(label: string, amount: number, total?: FuelTypeTotal): SummaryRow {
     return {
       cells: [
         [label, 'text'],
@@ -120,7 +117,7 @@ export function addSummarySheet(workbook: Workbook, report: Report, context: Rep
   ];
   const styles = createCellStyles(settings.currency);
   for (const { cells, style } of rows) {
-    const row = sheet.addRow(cells.map(([value]) => value));
+    const row = sheet.addRow(cells.map(([value]) => escapeCellValue(value)));
     cells.forEach(
       ([, type], index) => (row.getCell(index + 1).style = { ...styles[type], ...style }),
     );

@@ -4,6 +4,7 @@ import { forEachInChunks, type ProgressListener } from '../../../../domain/chunk
 import { getLanguage } from '../../../../i18n/languages';
 import type { ReportContext } from '../report-context';
 import { createCellStyles, HEADER_STYLE, type CellType } from './cell-styles';
+import { escapeCellValue } from './excel-values';
 
 export interface SheetColumn<Item> {
   header: string;
@@ -46,7 +47,7 @@ export async function addTableSheet<Item>(
   // Cells share style objects, because exceljs serializes each distinct object.
   const styles = createCellStyles(settings.currency);
   function addRow(item: Item): void {
-    const row = sheet.addRow(columns.map((column) => column.getValue(item)));
+    const row = sheet.addRow(columns.map((column) => escapeCellValue(column.getValue(item))));
     columns.forEach((column, index) => (row.getCell(index + 1).style = styles[column.type]));
   }
   await forEachInChunks(items, addRow, onProgress);

@@ -3,18 +3,18 @@ import { REPORT_COLORS } from '../report-context';
 
 /** In points. The stylesheet sets these heights, and pagination adds them up. */
 export const HEIGHTS = {
-  masthead: 44,
-  heading: 66,
+  masthead: 36,
+  heading: 56,
   titleLine: 30,
-  figures: 58,
-  tableTitle: 42,
-  tableHeader: 30,
+  figures: 50,
+  tableTitle: 34,
+  tableHeader: 26,
   textLine: 12,
-  rowPadding: 8,
-  subtotal: 20,
-  grandTotal: 36,
-  closingGap: 18,
-  signatureRow: 54,
+  rowPadding: 6,
+  subtotal: 18,
+  grandTotal: 32,
+  closingGap: 14,
+  signatureRow: 48,
   footer: 28,
 } as const;
 
@@ -48,32 +48,33 @@ footer, .masthead, .heading, .totals > div { display: flex; justify-content: spa
 footer { height: ${HEIGHTS.footer}pt; align-items: flex-end; font-size: 7.5pt; }
 footer > :last-child, dd { white-space: nowrap; }
 
-.masthead { height: ${HEIGHTS.masthead}pt; align-items: center; padding-bottom: 10pt; border-bottom: 1.5pt solid; }
+.masthead { height: ${HEIGHTS.masthead}pt; align-items: center; padding-bottom: 8pt; border-bottom: 1.5pt solid; }
 .brand { display: flex; align-items: center; gap: 4pt; font-size: 13pt; font-weight: 700; }
 .brand svg { width: 26pt; height: 26pt; }
 .heading { align-items: center; font-size: 10pt; line-height: 15pt; }
-.heading > dl { text-align: end; }
+.heading > dl { padding-bottom: 15pt; text-align: end; }
 .document-type { color: ${accent.text}; font-weight: 700; }
 h1, .heading dd { font-size: ${FONT_SIZES.title}pt; line-height: ${HEIGHTS.titleLine}pt; font-weight: 700; }
-.figures { display: flex; min-height: ${HEIGHTS.figures}pt; padding: 12pt 0; border: 0.75pt solid ${inputBorder}; border-radius: 8pt; }
+.figures { display: flex; margin: 0 0.75pt; min-height: ${HEIGHTS.figures}pt; padding: 9pt 0 7pt; border: 0.75pt solid ${inputBorder}; border-radius: 8pt; }
 .figures > div { flex: auto; padding: 0 12pt; }
 .figures > div + div { border-inline-start: 0.75pt solid ${divider}; }
 .figures dd { font-size: 13pt; line-height: 20pt; font-weight: 700; }
 
-h2 { height: ${HEIGHTS.tableTitle}pt; padding-top: 24pt; font-size: 12pt; line-height: 18pt; }
+h2 { height: ${HEIGHTS.tableTitle}pt; padding-top: 16pt; font-size: 12pt; line-height: 18pt; }
 table { width: 100%; border-spacing: 0; }
 th, td { padding-inline-start: 8pt; text-align: start; }
 th:first-child, td:first-child { padding-inline-start: 0; }
 th { height: ${HEIGHTS.tableHeader}pt; padding-bottom: 4pt; border-bottom: 0.75pt solid ${textPrimary}; font-size: 7.5pt; line-height: 10pt; font-weight: 600; vertical-align: bottom; }
-td { height: ${HEIGHTS.textLine + HEIGHTS.rowPadding}pt; padding-top: 3.75pt; border-top: 0.75pt solid ${divider}; vertical-align: top; white-space: nowrap; }
+td { height: ${HEIGHTS.textLine + HEIGHTS.rowPadding}pt; padding-top: 3pt; border-top: 0.75pt solid ${divider}; vertical-align: top; white-space: nowrap; }
 tbody > :first-child td { border-top-color: transparent; }
-td.text { padding-bottom: 3pt; white-space: normal; }
+td.text { padding-bottom: 2.25pt; white-space: normal; }
 .number { text-align: end; }
 td.number:last-child { font-weight: 600; }
 .note td { height: auto; padding-top: 0; padding-bottom: 3pt; border: 0; white-space: pre-line; }
 .total td { border-top-color: ${textPrimary}; font-weight: 700; }
 
 .totals { width: 55%; margin-inline-start: auto; padding-top: ${HEIGHTS.closingGap}pt; font-size: 10pt; }
+.totals dt { color: inherit; }
 .totals > div { height: ${HEIGHTS.subtotal}pt; padding: 0 12pt; }
 .totals > :last-child { height: ${HEIGHTS.grandTotal}pt; align-items: center; border: 1.5pt solid; border-radius: 8pt; font-size: 12pt; font-weight: 700; }
 .signatures { display: flex; height: ${HEIGHTS.signatureRow}pt; align-items: flex-end; gap: 16pt; }

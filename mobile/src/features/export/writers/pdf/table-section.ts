@@ -23,10 +23,17 @@ interface Table<Item> {
 
 /** In points: every column but the first. */
 const NOTE_WIDTH = 400;
-const NOTE_PADDING = 4;
+const NOTE_PADDING = 3;
+const MAXIMUM_NOTE_LINES = 20;
 
 function estimateTextHeight(text: string, width: number): number {
   return estimateLineCount(text, FONT_SIZES.body, width) * HEIGHTS.textLine;
+}
+
+/** Joins the lines of a note that could otherwise be taller than a page. */
+function limitLineBreaks(note: string): string {
+  const lines = note.split('\n');
+  return lines.length > MAXIMUM_NOTE_LINES ? lines.join(' ') : note;
 }
 
 function renderHeader<Item>({ title, columns }: Table<Item>): Block {
@@ -50,8 +57,8 @@ function renderRow<Item>({ columns, getNote }: Table<Item>, item: Item): Block {
   });
   const row = { html: `<tr>${cells.join('')}</tr>`, height: textHeight + HEIGHTS.rowPadding };
 
-  const note = getNote?.(item);
-  if (note) {
+  const note = limitLineBreaks(getNote?.(item) ?? '');
+  if (note !== '') {
     row.html += `<tr class="note"><td></td><td colspan="${columns.length - 1}">${renderUserText(note)}</td></tr>`;
     row.height += estimateTextHeight(note, NOTE_WIDTH) + NOTE_PADDING;
   }

@@ -1,4 +1,0 @@
-declare module 'exceljs/dist/exceljs.bare.min.js' {
-  const excelJs: typeof import('exceljs');
-  export default excelJs;
-}
