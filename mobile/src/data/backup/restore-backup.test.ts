@@ -10,6 +10,7 @@ import { createTestDataContext } from '../../../test/test-database';
 import { findRecord } from '../records/record-store';
 import { writeRecords } from '../records/write-record';
 import { entries } from '../schema/entries';
+import { createVehicle, getVehicleSelection } from '../vehicles/vehicles-repository';
 import { previewRestore, restoreBackup } from './restore-backup';
 
 const OLDER = '2027-02-01T00:00:00.000Z';
@@ -89,6 +90,18 @@ describe('restoreBackup', () => {
     restoreBackup(context, buildBackup({ fuelType: [fuelType] }));
 
     expect(findRecord(context.database, 'fuelType', fuelType.id)).toEqual(fuelType);
+  });
+
+  it('selects a restored vehicle on a device without entries', async () => {
+    const context = await createTestDataContext();
+    createVehicle(context, buildVehicle({ name: 'Added in onboarding' }));
+
+    restoreBackup(
+      context,
+      buildBackup({ vehicle: [buildVehicle({ name: 'Restored' })], entry: [entry] }),
+    );
+
+    expect(getVehicleSelection(context.database).selectedVehicle.name).toBe('Restored');
   });
 
   it('changes nothing when a write fails', async () => {

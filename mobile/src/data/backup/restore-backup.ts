@@ -2,6 +2,7 @@ import { RECORD_TYPES, type RecordByType, type RecordType } from '@tankwatt/cont
 
 import type { Database } from '../../platform/database';
 import { runInTransaction, type DataContext } from '../data-context';
+import { updateDeviceState } from '../device-state/device-state-repository';
 import { findRecord, storeRecords } from '../records/record-store';
 import { writeRecords } from '../records/write-record';
 import type { Backup } from './backup-format';
@@ -95,6 +96,10 @@ export function previewRestore(database: Database, backup: Backup): RestorePrevi
  */
 export function restoreBackup(dataContext: DataContext, backup: Backup): void {
   runInTransaction(dataContext, (context) => {
+    // The Dashboard would otherwise stay on an empty vehicle that was added during onboarding.
+    if (!hasEntries(context.database)) {
+      updateDeviceState(context.database, { selectedVehicleId: null });
+    }
     writeRecords(context, 'setting', listSettingsToApply(context.database, backup));
     for (const type of MERGED_RECORD_TYPES) {
       const groups = groupRecordsByAction(context.database, backup, type);

@@ -24,7 +24,7 @@ export function BackupContents({ backup }: { backup: Backup }): ReactElement {
   const stats = [
     { label: t('common.vehicles'), value: formatNumber(countLiveRecords(records.vehicle)) },
     {
-      label: t('report.serviceRecords'),
+      label: t('report.service'),
       value: formatNumber(countLiveRecords(records.serviceRecord)),
     },
     { label: t('backup.reminders'), value: formatNumber(countLiveRecords(scheduledReminders)) },
