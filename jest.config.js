@@ -7,7 +7,6 @@ process.env.TZ = 'UTC';
 const UNCOMPILED_PACKAGES = [
   '.*react-native',
   '@?expo',
-  '@exodus/bytes',
   '@gorhom',
   '@shopify/flash-list',
   'gifted-charts-core',
@@ -30,7 +29,6 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
 };
 
 function createNativeProject(platform) {
