@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
-/** Drags from the centre of `target`; a negative `distancePx` goes left. */
-export async function swipeHorizontally(target: Locator, distancePx: number): Promise<void> {
+/** Drags from the centre of `target` without releasing. A negative `distancePx` goes left. */
+export async function dragHorizontally(target: Locator, distancePx: number): Promise<void> {
   const { mouse } = target.page();
   await target.hover();
   const { x, y, width, height } = await target.evaluate((element) =>
@@ -9,5 +9,9 @@ export async function swipeHorizontally(target: Locator, distancePx: number): Pr
   );
   await mouse.down();
   await mouse.move(x + width / 2 + distancePx, y + height / 2, { steps: 12 });
-  await mouse.up();
+}
+
+export async function swipeHorizontally(target: Locator, distancePx: number): Promise<void> {
+  await dragHorizontally(target, distancePx);
+  await target.page().mouse.up();
 }
