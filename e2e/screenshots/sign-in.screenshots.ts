@@ -52,8 +52,8 @@ test('sign-up, code entry and merge prompt', async ({ page, openApp, capture }) 
   await capture('sign-in/merge-error');
 
   await clickButton(page, 'Retry');
-  await page.getByText('Merge both').waitFor();
-  await capture('sign-in/merge');
+  await page.getByText('Add to my account').waitFor();
+  await capture('sign-in/merge-empty-account');
 });
 
 test('merge prompt with warnings', async ({ page, openApp, openSecondDevice, capture }) => {

@@ -10,7 +10,7 @@ import { RowGroup } from '../ui/row-group';
 import { SyncStatusRow } from './sync-status-row';
 
 function openAccount(): void {
-  router.push('/account');
+  router.navigate('/account');
 }
 
 /** Opens Account. It omits the sync status while that is loading or cannot be read. */

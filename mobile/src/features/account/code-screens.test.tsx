@@ -2,19 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import { generateEmail } from '../../../../server/test/test-accounts';
 import { fillField, pressButton, submitCredentials } from '../../../test/account-screens';
+import { buildVehicle } from '../../../test/builders';
 import { renderApp } from '../../../test/render-app';
 import { setUpSyncServer } from '../../../test/sync-server';
 import { createApiClient } from '../../sync/api/api-client';
 
 const server = setUpSyncServer();
 
-function renderAccount() {
-  return renderApp({ route: '/account', vehicles: [], services: { apiUrl: server.url } });
+function renderAccount(vehicles = []) {
+  return renderApp({ route: '/account', vehicles, services: { apiUrl: server.url } });
 }
 
-async function startSignUp(password = 'correct horse') {
+async function startSignUp({ password = 'correct horse', vehicles = [] } = {}) {
   const email = generateEmail();
-  const app = await renderAccount();
+  const app = await renderAccount(vehicles);
   await pressButton(app.user, 'Create account');
   await submitCredentials(app.user, { email, password }, 'Create account');
   return { ...app, email };
@@ -26,7 +27,7 @@ async function readMailedCode(email) {
 }
 
 it('refuses a password shorter than 8 characters', async () => {
-  await startSignUp('short');
+  await startSignUp({ password: 'short' });
 
   expect(await screen.findByRole('alert', { name: 'Use at least 8 characters' })).toBeOnTheScreen();
 });
@@ -48,6 +49,25 @@ it('clears a wrong code and says so', async () => {
 
   expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+});
+
+it('does not offer to replace the local data with that of a new account', async () => {
+  const { user, email } = await startSignUp({ vehicles: [buildVehicle()] });
+
+  await fillField(user, 'Code', await readMailedCode(email));
+
+  expect(await screen.findByRole('button', { name: 'Add to my account' })).toBeOnTheScreen();
+  expect(screen.queryByText("Use only my account's data")).not.toBeOnTheScreen();
+});
+
+it('continues on the sign-in form when the merge prompt is cancelled', async () => {
+  const { user, email } = await startSignUp({ vehicles: [buildVehicle()] });
+  await fillField(user, 'Code', await readMailedCode(email));
+
+  await pressButton(user, 'Cancel sign-in');
+
+  expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
 });
 
 it('sends a new code after the countdown', async () => {

@@ -29,7 +29,7 @@ function ResetPasswordForm(): ReactElement {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { email } });
   const request = useAccountRequest(async (values: ResetRequest) => {
     const challenge = await apiClient.requestReset(values);
-    router.push({ pathname: '/account/new-password', params: { ...challenge, ...values } });
+    router.navigate({ pathname: '/account/new-password', params: { ...challenge, ...values } });
   });
   const submit = form.handleSubmit(request.send);
 

@@ -40,7 +40,7 @@ function SignInForm(): ReactElement {
   const submit = form.handleSubmit(request.send);
 
   function openWithEmail(pathname: '/account/reset-password' | '/account/sign-up'): void {
-    router.push({ pathname, params: { email: form.getValues('email') } });
+    router.navigate({ pathname, params: { email: form.getValues('email') } });
   }
 
   return (

@@ -30,7 +30,7 @@ function SignUpForm(): ReactElement {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { email, password: '' } });
   const request = useAccountRequest(async (credentials: SignUpRequest) => {
     const challenge = await apiClient.signUp(credentials);
-    router.push({
+    router.navigate({
       pathname: '/account/verify-email',
       params: { ...challenge, email: credentials.email },
     });

@@ -35,6 +35,7 @@ export function MergeSheet({ session, onCancel }: MergeSheetProps): ReactElement
     networkMode: 'always',
     retry: false,
   });
+  const isAccountEmpty = promptQuery.data?.account.recordCounts.vehicle === 0;
 
   return (
     <>
@@ -46,16 +47,18 @@ export function MergeSheet({ session, onCancel }: MergeSheetProps): ReactElement
           <>
             <MergeSummary prompt={promptQuery.data} email={session.account.email} />
             <Button
-              label={t('account.merge.merge')}
+              label={isAccountEmpty ? t('account.merge.upload') : t('account.merge.merge')}
               isBusy={mergeRequest.isPending}
               onPress={mergeRequest.send}
             />
-            <Button
-              variant="secondary"
-              label={t('account.merge.replace')}
-              isDisabled={mergeRequest.isPending}
-              onPress={() => setIsReplacing(true)}
-            />
+            {!isAccountEmpty && (
+              <Button
+                variant="secondary"
+                label={t('account.merge.replace')}
+                isDisabled={mergeRequest.isPending}
+                onPress={() => setIsReplacing(true)}
+              />
+            )}
           </>
         )}
         <TextButton

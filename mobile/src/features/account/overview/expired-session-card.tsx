@@ -35,7 +35,7 @@ export function ExpiredSessionCard({ overview }: { overview: SyncOverview }): Re
       <View style={styles.buttons}>
         <Button
           label={t('account.signIn')}
-          onPress={() => router.push({ pathname: '/account/sign-in', params: { email } })}
+          onPress={() => router.navigate({ pathname: '/account/sign-in', params: { email } })}
         />
         <TextButton
           label={t('account.staySignedOut')}

@@ -71,7 +71,7 @@ function RejectedChangeRow({ change }: { change: RejectedChange }): ReactElement
     <ListRow
       {...labels}
       hasChevron={isEditable}
-      onPress={isEditable ? () => router.push(href) : undefined}
+      onPress={isEditable ? () => router.navigate(href) : undefined}
     >
       <Text variant="bodySmall" color={colors.error.text}>
         {t(`serverErrors.${change.rejection.code}`)}

@@ -35,7 +35,7 @@ export function SessionActions(): ReactElement {
         title={t('account.delete.action')}
         titleColor={colors.error.text}
         hasChevron
-        onPress={() => router.push('/account/delete')}
+        onPress={() => router.navigate('/account/delete')}
       />
     </RowGroup>
   );

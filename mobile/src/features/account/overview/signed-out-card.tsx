@@ -16,11 +16,11 @@ export function SignedOutCard(): ReactElement {
       message={t('account.introMessage')}
     >
       <View style={styles.buttons}>
-        <Button label={t('account.signUp')} onPress={() => router.push('/account/sign-up')} />
+        <Button label={t('account.signUp')} onPress={() => router.navigate('/account/sign-up')} />
         <Button
           variant="secondary"
           label={t('account.signIn')}
-          onPress={() => router.push('/account/sign-in')}
+          onPress={() => router.navigate('/account/sign-in')}
         />
       </View>
     </EmptyState>
