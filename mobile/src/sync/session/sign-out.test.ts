@@ -41,6 +41,14 @@ describe('signOut', () => {
     expect(getSessionStatus(deviceA)).toBe('signedOut');
   });
 
+  it('succeeds when the token cannot be read', async () => {
+    jest.spyOn(deviceA.tokenStore, 'getToken').mockRejectedValue(new Error('Could not decrypt'));
+
+    await signOut(deviceA);
+
+    expect(getSessionStatus(deviceA)).toBe('signedOut');
+  });
+
   it('discards a response that arrives after it', async () => {
     const { cursor } = getSyncState(deviceA.database);
     updateRecord(deviceB, 'vehicle', VEHICLE_ID, { name: 'Yaris' });

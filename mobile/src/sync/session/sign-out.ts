@@ -5,14 +5,15 @@ import { ApiError, isUnauthenticatedError } from '../api/api-error';
 import type { SyncClient } from '../sync-client';
 import { endSession, loadSessionToken } from './session-store';
 
-/** Does not wait for the server. A token that it never hears about expires unused. */
+/** Does not wait for the server. If the request fails, the token expires unused. */
 export function revokeToken(apiClient: ApiClient, token: string): void {
   apiClient.signOut(token).catch(() => undefined);
 }
 
 /** Works offline, and keeps all local data. */
 export async function signOut(client: SyncClient): Promise<void> {
-  const token = await client.tokenStore.getToken();
+  // Signing out is the way to recover from a token that can no longer be decrypted.
+  const token = await client.tokenStore.getToken().catch(() => null);
   client.engine.cancelSync();
   await endSession(client, 'signedOut');
   if (token !== null) revokeToken(client.apiClient, token);
