@@ -9,7 +9,7 @@ import {
   runInFlight,
 } from '../../../test/sync-device';
 import { setUpSyncServer, syncInOrder } from '../../../test/sync-server';
-import { updateRecord, writeRecords } from '../../data/records/write-record';
+import { writeRecords } from '../../data/records/write-record';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOCK_SKEWS_MS = [-DAY_MS, 0, DAY_MS];
@@ -46,12 +46,17 @@ const stepArbitrary = fc.record({
 
 const server = setUpSyncServer();
 
+function getVersion(record) {
+  return record.name ?? record.title ?? record.note;
+}
+
 async function createSimulation() {
   const session = await server.createAccount();
   const devices = await Promise.all(
     CLOCK_SKEWS_MS.map(() => createSignedInDevice(server.url, session)),
   );
   const appliedWrites = [];
+  const supersededVersions = [];
 
   function advanceTime(elapsedMs) {
     const timeMs = server.clock.now().getTime() + elapsedMs;
@@ -62,13 +67,13 @@ async function createSimulation() {
   function applyWrite(write) {
     const { deviceIndex, type, id, isDeletion } = write;
     const device = devices[deviceIndex];
-    if (isDeletion) {
-      if (device.findRecord(type, id) === null) return;
-      updateRecord(device, type, id, { deleted: true });
-    } else {
-      const text = `Version ${appliedWrites.length}`;
-      writeRecords(device, type, [BUILDERS[type]({ id, name: text, note: text, title: text })]);
-    }
+    const storedRecord = device.findRecord(type, id);
+    if (isDeletion && storedRecord === null) return;
+    if (storedRecord !== null) supersededVersions.push(getVersion(storedRecord));
+
+    const version = `Version ${appliedWrites.length}`;
+    const fields = { id, name: version, note: version, title: version, deleted: isDeletion };
+    writeRecords(device, type, [BUILDERS[type](fields)]);
     appliedWrites.push(write);
   }
 
@@ -97,13 +102,14 @@ async function createSimulation() {
     );
   }
 
-  return { session, devices, runStep, listUndeletedWrites };
+  return { session, devices, runStep, listUndeletedWrites, supersededVersions };
 }
 
-it('converges three devices without losing a record under random writes and faults', async () => {
+it('converges three devices without losing a record or an edit under random writes and faults', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 12, size: 'max' });
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-    const { session, devices, runStep, listUndeletedWrites } = await createSimulation();
+    const { session, devices, runStep, listUndeletedWrites, supersededVersions } =
+      await createSimulation();
     const newDevice = await createSignedInDevice(server.url, session);
 
     for (const step of steps) await runStep(step);
@@ -115,6 +121,9 @@ it('converges three devices without losing a record under random writes and faul
     }
     for (const { type, id } of listUndeletedWrites()) {
       expect(newDevice.findRecord(type, id)).toMatchObject({ id, deleted: false });
+    }
+    for (const record of newDevice.listAllRecords()) {
+      expect(supersededVersions).not.toContain(getVersion(record));
     }
   });
 
