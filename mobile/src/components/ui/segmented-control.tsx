@@ -8,6 +8,8 @@ import { Chip } from './chip';
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: readonly { value: Value; label: string; icon?: LucideIcon; isDisabled?: boolean }[];
+  /** Defaults to the number of options. */
+  columnCount?: number;
   value: Value | null;
   onChange: (value: Value) => void;
 }
@@ -16,10 +18,11 @@ interface SegmentedControlProps<Value> {
 export function SegmentedControl<Value extends string | number>({
   accessibilityLabel,
   options,
+  columnCount = options.length,
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const minWidth = `${Math.floor(99 / options.length)}%` as const;
+  const minWidth = `${Math.floor(99 / columnCount)}%` as const;
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.row}>
       {options.map((option) => (

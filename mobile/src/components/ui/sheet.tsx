@@ -6,13 +6,15 @@ import {
 } from '@gorhom/bottom-sheet';
 import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../platform/services';
 import { MOTION_DURATION_MS, RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme-provider';
 import { InsideSheetContext, RegisterSheetContext } from './sheet-contexts';
 import { Text } from './text';
+import { useShowToast } from './toast-provider';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
@@ -32,6 +34,8 @@ export function Sheet({
 }: SheetProps & { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { systemUi } = useServices();
+  const showToast = useShowToast();
   const registerSheet = use(RegisterSheetContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
@@ -39,23 +43,22 @@ export function Sheet({
   useEffect(() => {
     if (!isOpen) return;
     const modal = modalRef.current;
+    // The keyboard and an earlier toast would cover the sheet's buttons.
     Keyboard.dismiss();
+    showToast(null);
     modal?.present();
     isPresentedRef.current = true;
     const unregisterSheet = registerSheet?.();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modal?.dismiss();
-      return true;
-    });
+    const releaseBackButton = systemUi.interceptBackButton(() => modal?.dismiss());
 
     return () => {
-      backSubscription.remove();
+      releaseBackButton();
       unregisterSheet?.();
       // dismiss() on a modal that the user already closed would block its next present().
       if (isPresentedRef.current) modal?.dismiss();
       isPresentedRef.current = false;
     };
-  }, [isOpen, registerSheet]);
+  }, [isOpen, registerSheet, showToast, systemUi]);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;

@@ -10,7 +10,8 @@ import { Toast, type ToastContent } from './toast';
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;
 
-type ShowToast = (content: ToastContent) => void;
+/** Replaces the current toast. Null hides it. */
+type ShowToast = (content: ToastContent | null) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 export const ToastOffsetContext = createContext<((bottomOffset: number) => void) | null>(null);
