@@ -5,7 +5,8 @@ import type { Database } from '../../platform/database';
 import { isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';
 import { listVehicles } from '../vehicles/vehicles-repository';
-import { getCurrentOdometer } from './odometer-repository';
+import { LAST_DATE } from './entry-selections';
+import { listRecentReadingsByVehicle } from './odometer-repository';
 
 export interface LifetimeFigures {
   odometerKm: number;
@@ -26,12 +27,15 @@ export function getLifetimeFigures(database: Database): Record<string, LifetimeF
     .where(isNotDeleted(entries))
     .groupBy(entries.vehicleId)
     .all();
+  const vehicles = listVehicles(database);
+  const latestReadings = listRecentReadingsByVehicle(database, vehicles, LAST_DATE);
 
   return Object.fromEntries(
-    listVehicles(database).map((vehicle) => {
+    vehicles.map((vehicle) => {
       const { totalCost = 0, entryCount = 0 } =
         totals.find(({ vehicleId }) => vehicleId === vehicle.id) ?? {};
-      const { odometerKm } = getCurrentOdometer(database, vehicle);
+      const odometerKm =
+        latestReadings.get(vehicle.id)?.at(-1)?.odometerKm ?? vehicle.startOdometer;
       const costPer100Km = calculateCostPer100Km(totalCost, odometerKm - vehicle.startOdometer);
       return [vehicle.id, { odometerKm, costPer100Km, totalCost, entryCount }];
     }),

@@ -1,5 +1,5 @@
 import type { EntryKind, Vehicle } from '@tankwatt/contract';
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { ConsumptionEntry } from '../../domain/consumption';
 import type { DateRange } from '../../domain/dates';
