@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ErrorState } from '../../components/ui/error-state';
 import { IconButton } from '../../components/ui/icon-button';
 import { TabScreen } from '../../components/ui/tab-screen';
 import { TextButton } from '../../components/ui/text-button';
+import { useIsCompactScreen } from '../../components/ui/use-is-compact-screen';
 import { useShowSaveError } from '../../components/ui/use-show-save-error';
 import { AddFirstVehicleCard } from '../../components/vehicles/add-first-vehicle-card';
 import { VehicleSelector } from '../../components/vehicles/vehicle-selector';
@@ -20,7 +21,6 @@ import { getIsoMonth } from '../../domain/dates';
 import { useFormatter } from '../../i18n/localization-provider';
 import { useServices } from '../../platform/services';
 import { useToday } from '../../platform/use-today';
-import { COMPACT_SCREEN_WIDTH } from '../../theme/metrics';
 import { DashboardSkeleton } from './dashboard-skeleton';
 import { ImportLink } from './import-link';
 import { VehicleDashboard } from './vehicle-dashboard';
@@ -65,7 +65,7 @@ function HeaderActions({ vehicles, selectedVehicleId }: HeaderActionsProps): Rea
   const { t } = useTranslation();
   const selectVehicleMutation = useSelectVehicleMutation();
   const showSaveError = useShowSaveError();
-  const isCompact = useWindowDimensions().width < COMPACT_SCREEN_WIDTH;
+  const isCompact = useIsCompactScreen();
   return (
     <>
       <VehicleSelector

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatFigure } from '../../components/figures/format-figure';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
 import { RowGroup } from '../../components/ui/row-group';
@@ -38,7 +37,7 @@ export function ExplanationSheet({
         <Text>{figures.costPer100Km === null ? t('dashboard.noDistance') : formula}</Text>
         <Text variant="titleLarge">
           {t('statistics.amountPer100', {
-            amount: formatFigure(figures.costPer100Km, formatCostPer100),
+            amount: formatCostPer100(figures.costPer100Km),
             unit: distanceUnitLabel,
           })}
         </Text>

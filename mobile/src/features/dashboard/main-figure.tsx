@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatFigure } from '../../components/figures/format-figure';
 import { HeroFigure } from '../../components/ui/hero-figure';
 import { Touchable } from '../../components/ui/touchable';
 import { useFormatter } from '../../i18n/localization-provider';
@@ -26,7 +25,7 @@ export function MainFigure({ currentMonth, previousMonth }: MonthComparisonProps
         onPress={() => setIsExplanationOpen(true)}
       >
         <HeroFigure
-          value={formatFigure(currentMonth.costPer100Km, formatCostPer100)}
+          value={formatCostPer100(currentMonth.costPer100Km)}
           caption={t('units.per100', { unit: distanceUnitLabel })}
         />
         <View style={styles.comparison}>

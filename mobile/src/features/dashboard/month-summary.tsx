@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatFigure } from '../../components/figures/format-figure';
 import { Card } from '../../components/ui/card';
 import { Section } from '../../components/ui/section';
 import { StatRow } from '../../components/ui/stat-row';
@@ -26,7 +25,7 @@ export function MonthSummary({ monthly }: { monthly: readonly MonthFigures[] }):
         <Section
           title={formatMonth(previousMonth.month, 'long')}
           caption={t('statistics.amountPer100', {
-            amount: formatFigure(previousMonth.costPer100Km, formatCostPer100),
+            amount: formatCostPer100(previousMonth.costPer100Km),
             unit: distanceUnitLabel,
           })}
         >

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatFigure } from '../../components/figures/format-figure';
 import { MissingChartCard } from '../../components/figures/missing-chart-card';
 import type { VehicleStatistics } from '../../data/figures/statistics-repository';
 import { useSettings } from '../../data/settings/settings-hooks';
@@ -66,5 +65,5 @@ function describeCosts(
     }
   }
   const { costPer100Km } = combinePeriodFigures(vehicles.map(({ total }) => total));
-  return t('statistics.average', { value: formatFigure(costPer100Km, formatter.formatCostPer100) });
+  return t('statistics.average', { value: formatter.formatCostPer100(costPer100Km) });
 }

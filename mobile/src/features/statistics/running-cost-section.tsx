@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatFigure } from '../../components/figures/format-figure';
 import { RowGroup } from '../../components/ui/row-group';
 import { Section } from '../../components/ui/section';
 import { ValueRow } from '../../components/ui/value-row';
@@ -34,7 +33,7 @@ export function RunningCostSection({
         <ValueRow label={t('common.total')} value={formatMoney(runningCost)} />
         <ValueRow
           label={t('units.per100Label', { unit: distanceUnitLabel })}
-          value={formatFigure(calculateCostPer100Km(runningCost, distanceKm), formatCostPer100)}
+          value={formatCostPer100(calculateCostPer100Km(runningCost, distanceKm))}
         />
       </RowGroup>
     </Section>
