@@ -39,6 +39,7 @@ export function StatisticsContent({ vehicles, monthCount }: StatisticsContentPro
   if (statisticsQuery.isError) return <ErrorState onRetry={statisticsQuery.refetch} />;
 
   const statistics = statisticsQuery.data;
+  const vehicleId = vehicles.length === 1 ? vehicles[0]?.id : undefined;
   return (
     <>
       {statistics.vehicles.some(({ total }) => total.entryCount > 0) ? (
@@ -49,7 +50,10 @@ export function StatisticsContent({ vehicles, monthCount }: StatisticsContentPro
           title={t('statistics.emptyTitle')}
           message={t('statistics.emptyMessage')}
         >
-          <Button label={t('common.addEntry')} onPress={() => router.push('/entries/new')} />
+          <Button
+            label={t('common.addEntry')}
+            onPress={() => router.push({ pathname: '/entries/new', params: { vehicleId } })}
+          />
         </EmptyState>
       )}
       <RunningCostSection vehicles={statistics.vehicles} />
