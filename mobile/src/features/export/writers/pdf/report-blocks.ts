@@ -33,7 +33,7 @@ export function buildOpeningBlock(report: Report, context: ReportContext): Block
     renderFigure(t('common.distance'), formatExactDistance(distanceKm, context)),
     renderFigure(
       t('report.costPer100', { unit: formatter.distanceUnitLabel }),
-      costPer100Km === null ? null : formatter.formatCostPer100(costPer100Km),
+      formatter.formatCostPer100(costPer100Km),
     ),
   ];
 
