@@ -80,6 +80,7 @@ test('a spreadsheet of several vehicles', async ({ openApp, page, capture }) => 
     `2026-01-05,${LONG_NAME},8000,Pertamax Turbo,70,,1050000,Sari,Jakarta`,
     `2026-01-05,${LONG_NAME},8000,Pertamax Turbo,70,,1050000,Sari,Jakarta`,
     `2026-01-19,${LONG_NAME},8420,Public fast charger, motorway,,12,30000,Sari,`,
+    `2026-01-26,${LONG_NAME},8610,EV,,12,30000,Sari,`,
     '2026-02-02,Scooter,500,95,4,,52000,Adi,',
   ];
   await pickFile(page, rows.join('\n'));

@@ -137,4 +137,10 @@ describe('a CSV report', () => {
       entries: [{ totalCost: 50 }],
     });
   });
+
+  it('is recognized with fullwidth parentheses in its header', async () => {
+    const csv = await exportCsv({ vehicles, entries: [buildEntry()] });
+
+    expect(parseText(csv.replace('(km)', '（km）')).format).toBe('tankwatt');
+  });
 });

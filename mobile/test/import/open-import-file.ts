@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp, type RenderAppOptions } from '../render-app';
 
@@ -11,7 +11,7 @@ export async function openImportFile(
 
   /** Waits until the control is enabled, which it is not while the preview refreshes. */
   async function pressControl(name: string | RegExp, role = 'button') {
-    await app.user.press(await screen.findByRole(role, { name, disabled: false }));
+    fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
   }
 
   app.fileAccess.setPickedFile({ name: 'log.csv', content, sizeBytes });

@@ -9,7 +9,7 @@ const DERIVED_HEADER =
 const HEADER_PATTERNS: [SourceField, RegExp][] = [
   ['date', /date|datum|^data|fecha|^dato|tarih|дата|日期|日付/],
   ['date', /^day|when|timestamp/],
-  ['time', /^time\b|zeit|heure|^h?ora\b|время/],
+  ['time', /^time\b(?! zone)|zeit\b|heure|^h?ora\b|время/],
   ['evOdometer', /(\bev|electric|battery).*(odo|mileage)/],
   ['odometer', /odo|mileage|reading|km.?stand|kilomet|quilomet|chilomet|compteur|przebieg|пробег/],
   ['odometer', /^(total )?(km|mi|miles)$/],

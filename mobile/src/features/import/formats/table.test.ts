@@ -24,6 +24,7 @@ describe('guessColumns', () => {
       'date,car,kWh,price,comments',
       { date: 0, vehicle: 1, chargeQuantity: 2, totalCost: 3, note: 4 },
     ],
+    ['Time zone,Time,Date', { time: 1, date: 2 }],
   ])('maps %s', (header, expected) => {
     expect(guessColumns(header.split(','))).toEqual(expected);
   });

@@ -9,6 +9,7 @@ import type { CsvRow } from '../parser/csv-rows';
 import type { FileQuantityUnit } from '../parser/import-types';
 import type { SourceFile, SourceRecord } from '../parser/source-file';
 import { HEADER_SEARCH_ROW_COUNT } from '../parser/tables';
+import { normalizeCell } from '../values/number-text';
 
 function getCell(cells: readonly string[], column: CsvColumn): string {
   return cells[CSV_COLUMNS.indexOf(column)]?.trim() ?? '';
@@ -46,7 +47,7 @@ function findFileUnit(rows: readonly CsvRow[]): FileQuantityUnit {
 
 export function readTankwattFile(fileRows: readonly CsvRow[]): SourceFile | null {
   for (const [index, { cells: header }] of fileRows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
-    const headerUnits = parseCsvHeader(header);
+    const headerUnits = parseCsvHeader(header.map(normalizeCell));
     if (headerUnits === null) continue;
 
     const rows = fileRows.slice(index + 1);

@@ -44,6 +44,7 @@ export function ConventionPicker({
       <SegmentedControl
         accessibilityLabel={title}
         options={choices.map((value) => ({ value, label: getLabel(value) }))}
+        columnCount={choices.length === 3 ? 3 : 2}
         value={conventions[kind] ?? null}
         onChange={(value) => onAnswer({ [kind]: value })}
       />

@@ -70,6 +70,15 @@ describe('the import preview', () => {
     expect(await screen.findByRole('button', { name: 'Answer to continue' })).toBeDisabled();
   });
 
+  it('reads a separator as thousands on request', async () => {
+    const log = ['2026-01-05,8000,40,1,5.699,,,0,1,0,'];
+    const { pressControl } = await openImportFile(buildFuelioFile({ log, costs: [] }));
+
+    await pressControl('Thousands', 'radio');
+
+    expect(await screen.findByLabelText('Spent, €5,699.00')).toBeOnTheScreen();
+  });
+
   it('imports by the answers', async () => {
     const app = await openImportFile(AMBIGUOUS_FILE);
 

@@ -18,11 +18,13 @@ const MAXIMUM_CELL_LENGTH = 48;
 const MAXIMUM_DECIMALS = 9;
 const NUMBER_CELL =
   /^(\D*?)((?:\B[.,])?\d(?:[\d.,'’ \u066b\u066c]*\d)?)(?:e([+-]?\d{1,2}))?(\D*3?)$/i;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 /** 1.234 is a fraction or a thousand. */
 const AMBIGUOUS_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Replaces non-Latin digits, fullwidth forms and no-break spaces, and removes direction marks. */
 export function normalizeCell(cell: string): string {
+  if (PRINTABLE_ASCII.test(cell)) return cell;
   return toLatinDigits(cell.normalize('NFKC')).replace(/[\u061c\u200e\u200f]/g, '');
 }
 
