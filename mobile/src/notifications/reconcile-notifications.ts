@@ -5,8 +5,9 @@ import {
   type NotificationMarker,
 } from '../data/reminders/notification-markers-repository';
 import { listOpenRemindersByVehicle } from '../data/reminders/reminders-repository';
-import { getLatestReading } from '../data/reminders/vehicle-progress';
+import { attachReadings } from '../data/reminders/vehicle-readings';
 import { planNotifications } from '../domain/reminders/notification-plan';
+import { getLatestReading } from '../domain/reminders/vehicle-progress';
 import type { Clock } from '../platform/clock';
 import type { Database } from '../platform/database';
 import type { Notifier } from '../platform/notifier/notifier';
@@ -84,16 +85,14 @@ function planMarkers(
   deliveredMarkers: Map<string, NotificationMarker>,
   now: Date,
 ): NotificationMarker[] {
-  const candidates = listOpenRemindersByVehicle(context.database, null).flatMap(
-    ({ vehicle, openReminders }) => {
-      const { odometerKm } = getLatestReading(context.database, vehicle);
-      return openReminders.map((reminder) => ({
-        reminder,
-        vehicleName: vehicle.name,
-        odometerKm,
-        notifiedThresholdKey: deliveredMarkers.get(reminder.id)?.thresholdKey ?? null,
-      }));
-    },
+  const groups = listOpenRemindersByVehicle(context.database, null);
+  const candidates = attachReadings(context.database, groups).flatMap((group) =>
+    group.openReminders.map((reminder) => ({
+      reminder,
+      vehicleName: group.vehicle.name,
+      odometerKm: getLatestReading(group).odometerKm,
+      notifiedThresholdKey: deliveredMarkers.get(reminder.id)?.thresholdKey ?? null,
+    })),
   );
 
   return planNotifications(candidates, now).map((notification) => ({

@@ -10,7 +10,7 @@ import { createRecord, updateRecord, type RecordFields } from '../records/write-
 import { findNotificationMarker, type NotificationMarker } from './notification-markers-repository';
 import { completeReminder, undoReminderCompletion } from './reminder-completion';
 import { countDueReminders, listReminderStatuses } from './reminders-repository';
-import { getLatestReading } from './vehicle-progress';
+import { findLatestOdometerKm } from './vehicle-readings';
 
 type ReminderFields = RecordFields<'reminder'>;
 
@@ -48,12 +48,10 @@ export function useNotificationMarkerQuery(
   );
 }
 
-export function useLatestOdometerQuery(vehicleId: string): UseQueryResult<number> {
-  return useLocalQuery(['reminders', 'latestOdometer', vehicleId], (database) => {
-    const vehicle = findRecord(database, 'vehicle', vehicleId);
-    if (vehicle === null) throw new Error(`No vehicle record has id ${vehicleId}`);
-    return getLatestReading(database, vehicle).odometerKm;
-  });
+export function useLatestOdometerQuery(vehicleId: string): UseQueryResult<number | null> {
+  return useLocalQuery(['reminders', 'latestOdometer', vehicleId], (database) =>
+    findLatestOdometerKm(database, vehicleId),
+  );
 }
 
 export function useCreateReminderMutation(): UseMutationResult<string, Error, ReminderFields> {

@@ -56,6 +56,23 @@ it.each([
   expect(statuses).toMatchObject([{ nextTrigger: { remainingKm } }]);
 });
 
+it('measures each reminder against the readings of its own vehicle', async () => {
+  const statuses = await listStatuses({
+    vehicles: [buildVehicle(), buildVehicle({ id: SECOND_VEHICLE_ID, name: 'Leaf' })],
+    reminders: [
+      odometerReminder,
+      buildReminder({ vehicleId: SECOND_VEHICLE_ID, mode: 'odometer', dueOdometer: 15_000 }),
+    ],
+    entries: [buildEntry({ odometer: 12_000 })],
+    serviceRecords: [buildServiceRecord({ vehicleId: SECOND_VEHICLE_ID, odometer: 14_000 })],
+  });
+
+  expect(statuses).toMatchObject([
+    { vehicleName: 'Leaf', nextTrigger: { remainingKm: 1000 } },
+    { vehicleName: 'Corolla', nextTrigger: { remainingKm: 3000 } },
+  ]);
+});
+
 it('adds the electric distance of a REEV since its last main reading', async () => {
   const statuses = await listStatuses({
     vehicles: [buildVehicle({ kind: 'reev', startOdometer: 14_000, startEvOdometer: 4000 })],

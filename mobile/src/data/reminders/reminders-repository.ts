@@ -7,11 +7,12 @@ import {
   getReminderStatus,
   type ReminderStatus,
 } from '../../domain/reminders/status';
+import { getPaceRange, getVehicleProgress } from '../../domain/reminders/vehicle-progress';
 import type { Database } from '../../platform/database';
 import { getRecordColumns, isNotDeleted } from '../records/record-tables';
 import { reminders } from '../schema/reminders';
 import { vehicles } from '../schema/vehicles';
-import { getVehicleProgress } from './vehicle-progress';
+import { attachReadings } from './vehicle-readings';
 
 interface VehicleReminders {
   vehicle: Vehicle;
@@ -54,11 +55,12 @@ export function listReminderStatuses(
   vehicleId: string | null,
   today: IsoDate,
 ): ReminderStatus[] {
-  return listOpenRemindersByVehicle(database, vehicleId)
-    .flatMap(({ vehicle, openReminders }) => {
-      const progress = getVehicleProgress(database, vehicle, today);
-      return openReminders.map((reminder) =>
-        getReminderStatus({ reminder, vehicleName: vehicle.name }, progress, today),
+  const groups = listOpenRemindersByVehicle(database, vehicleId);
+  return attachReadings(database, groups, getPaceRange(today).startDate)
+    .flatMap((group) => {
+      const progress = getVehicleProgress(group, today);
+      return group.openReminders.map((reminder) =>
+        getReminderStatus({ reminder, vehicleName: group.vehicle.name }, progress, today),
       );
     })
     .sort(compareReminderStatuses);

@@ -1,7 +1,7 @@
 import type { ServiceRecord } from '@tankwatt/contract';
-import { and, asc, between, count, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, between, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 
-import type { DateRange } from '../../domain/dates';
+import type { DateRange, IsoDate } from '../../domain/dates';
 import type { OdometerReading } from '../../domain/odometer';
 import type { Database } from '../../platform/database';
 import { getRecordColumns, isNotDeleted } from '../records/record-tables';
@@ -18,10 +18,6 @@ export type ServiceRecordCursor = Pick<ServiceRecord, 'date' | 'id'>;
 export const SERVICE_RECORD_PAGE_SIZE = 50;
 
 const serviceRecordColumns = getRecordColumns('serviceRecord');
-const readingColumns = {
-  date: serviceRecords.date,
-  odometerKm: sql<number>`${serviceRecords.odometer}`,
-};
 const totalCost = sql<number>`total(${serviceRecords.cost})`;
 
 /** A null `vehicleId` matches every vehicle. */
@@ -92,28 +88,28 @@ export function sumServiceCostsByVehicle(
   return new Map(rows.map((row) => [row.vehicleId, row.totalCost]));
 }
 
-export function findHighestServiceReading(
-  database: Database,
-  vehicleId: string,
-): OdometerReading | null {
-  const [reading] = database
-    .select(readingColumns)
-    .from(serviceRecords)
-    .where(and(matchVehicle(vehicleId), isNotNull(serviceRecords.odometer)))
-    .orderBy(desc(serviceRecords.odometer))
-    .limit(1)
-    .all();
-  return reading ?? null;
-}
-
+/** Returns the readings from `startDate` on, and each vehicle's highest reading of any date. */
 export function listServiceReadings(
   database: Database,
-  vehicleId: string,
-  range: DateRange,
-): OdometerReading[] {
+  vehicleIds: readonly string[],
+  startDate: IsoDate,
+): (OdometerReading & { vehicleId: string })[] {
+  const vehicles = sql`json_each(${JSON.stringify(vehicleIds)}) as vehicle`;
+  const readings = sql.raw(
+    'service_records where deleted = 0 and odometer is not null and vehicle_id = vehicle.value',
+  );
+  const rowIds = sql`
+    select service_records.rowid from ${vehicles} cross join ${readings} and date >= ${startDate}
+    union all
+    select (select rowid from ${readings} order by odometer desc limit 1) from ${vehicles}`;
+
   return database
-    .select(readingColumns)
+    .select({
+      vehicleId: serviceRecords.vehicleId,
+      date: serviceRecords.date,
+      odometerKm: sql<number>`${serviceRecords.odometer}`,
+    })
     .from(serviceRecords)
-    .where(and(matchVehicle(vehicleId), matchRange(range), isNotNull(serviceRecords.odometer)))
+    .where(sql`rowid in (${rowIds})`)
     .all();
 }

@@ -3,18 +3,11 @@ import { RECORD_LIMITS, type Reminder } from '@tankwatt/contract';
 import { addDaysToDate, countDaysBetween, type IsoDate } from '../dates';
 import { compareDistances } from '../units';
 import { getDueDate, getDueOdometerKm, hasReachedNoticeOdometer } from './thresholds';
+import type { VehicleProgress } from './vehicle-progress';
 
 /** In descending urgency. `due` is inside the notice, and `overdue` is past the due value. */
 const URGENCIES = ['overdue', 'due', 'upcoming'] as const;
 export type ReminderUrgency = (typeof URGENCIES)[number];
-
-export interface VehicleProgress {
-  odometerKm: number;
-  /** The date on which `odometerKm` was read. */
-  readingDate: IsoDate;
-  /** Null when the recent readings give no pace. */
-  kmPerDay: number | null;
-}
 
 interface DateTrigger {
   kind: 'date';

@@ -15,9 +15,9 @@ export function OdometerField<Values extends FieldValues, Output>({
 }: FormTextFieldProps<Values, Output> & { vehicleId: string }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const odometerKm = useLatestOdometerQuery(vehicleId).data;
+  const odometerKm = useLatestOdometerQuery(vehicleId).data ?? null;
   const hint =
-    odometerKm === undefined
+    odometerKm === null
       ? undefined
       : t('maintenance.latestOdometer', { odometer: formatter.formatDistance(odometerKm) });
 

@@ -33,12 +33,12 @@ export function NotificationSummary({
   const textContext = useReminderTextContext();
   const now = useServices().clock.now();
   const values = useWatch({ control });
-  const odometerKm = useLatestOdometerQuery(vehicleId).data;
+  const odometerKm = useLatestOdometerQuery(vehicleId).data ?? null;
   const marker = useNotificationMarkerQuery(reminderId).data;
   const permission = useNotificationPermissionQuery().data;
 
   const schedule = schema.safeParse({ ...values, title: PLACEHOLDER_TITLE }).data;
-  if (schedule === undefined || odometerKm === undefined || marker === undefined) return null;
+  if (schedule === undefined || odometerKm === null || marker === undefined) return null;
 
   const isDelivered = marker !== null && (marker.deliveryTime ?? now) <= now;
   const state = {
