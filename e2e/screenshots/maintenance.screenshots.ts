@@ -23,6 +23,10 @@ const STATIC_SCENARIOS: Record<string, AppScenario> = {
   'card-upcoming': { reminders: [buildReminder()], entries: TYPICAL_RECORDS.entries },
   'reminder-edit': { route: `${REMINDER_ROUTE}?notifications=denied`, ...TYPICAL_RECORDS },
   'reminder-long-text': { route: `/reminders/${LONG_REMINDER.id}`, ...LONG_RECORDS },
+  'reminder-closed': {
+    route: REMINDER_ROUTE,
+    reminders: [{ ...OIL_CHANGE_REMINDER, state: 'done' }],
+  },
   'reminder-not-found': { route: REMINDER_ROUTE },
   'service-edit': { route: SERVICE_ROUTE, ...TYPICAL_RECORDS },
   'service-loading': { route: SERVICE_ROUTE, faults: { stallReads: 'service_records' } },

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Columns } from '../../../components/ui/columns';
-import { COMPACT_SCREEN_WIDTH } from '../../../theme/metrics';
+import { useIsCompactScreen } from '../../../components/ui/use-is-compact-screen';
 
 /** Stacks the fields on a compact screen, where a date does not fit half the width. */
 export function DateAndOdometerColumns({ children }: { children: ReactNode }): ReactElement {
-  const isCompact = useWindowDimensions().width < COMPACT_SCREEN_WIDTH;
+  const isCompact = useIsCompactScreen();
   return isCompact ? <>{children}</> : <Columns>{children}</Columns>;
 }

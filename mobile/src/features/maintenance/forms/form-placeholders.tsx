@@ -6,6 +6,7 @@ import { Button } from '../../../components/ui/button';
 import { EmptyState } from '../../../components/ui/empty-state';
 import { ErrorState } from '../../../components/ui/error-state';
 import { FormScreen } from '../../../components/ui/form-screen';
+import { MissingRecordState } from '../../../components/ui/missing-record-state';
 import { navigateBack } from '../../../components/ui/navigation';
 import { Skeleton } from '../../../components/ui/skeleton';
 import { AddFirstVehicleCard } from '../../../components/vehicles/add-first-vehicle-card';
@@ -47,14 +48,24 @@ export function NoVehicleFormScreen({ title }: PlaceholderProps): ReactElement {
   );
 }
 
-export function NotFoundFormScreen({
-  title,
-  message,
-}: PlaceholderProps & { message: string }): ReactElement {
+export function MissingRecordFormScreen({ title }: PlaceholderProps): ReactElement {
+  return (
+    <FormScreen title={title}>
+      <MissingRecordState />
+    </FormScreen>
+  );
+}
+
+/** A notification can outlive its reminder. */
+export function ClosedReminderFormScreen({ title }: PlaceholderProps): ReactElement {
   const { t } = useTranslation();
   return (
     <FormScreen title={title}>
-      <EmptyState illustration="search" title={t('maintenance.notFoundTitle')} message={message}>
+      <EmptyState
+        illustration="success"
+        title={t('maintenance.reminder.closedTitle')}
+        message={t('maintenance.reminder.closedMessage')}
+      >
         <Button label={t('common.back')} onPress={navigateBack} />
       </EmptyState>
     </FormScreen>

@@ -32,7 +32,7 @@ describe('calendar', () => {
     });
 
     expect(screen.getByLabelText('Friday 12 March, Service')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Saturday 27 March, Estimate')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Saturday 27 March, Estimated date')).toBeOnTheScreen();
     expect(screen.getByLabelText('Tuesday 30 March, Reminder')).toBeOnTheScreen();
   });
 

@@ -12,7 +12,11 @@ import {
 } from '../../../data/reminders/reminders-hooks';
 import { useVehiclesQuery } from '../../../data/vehicles/vehicles-hooks';
 import type { ListedVehicle } from '../../../data/vehicles/vehicles-repository';
-import { NotFoundFormScreen, UnloadedFormScreen } from '../forms/form-placeholders';
+import {
+  ClosedReminderFormScreen,
+  MissingRecordFormScreen,
+  UnloadedFormScreen,
+} from '../forms/form-placeholders';
 import { useClosingAction } from '../forms/use-closing-action';
 import { useMarkReminderDone } from '../use-mark-reminder-done';
 import { ReminderForm } from './reminder-form';
@@ -47,9 +51,8 @@ function ReminderEditor({ storedReminder, vehicles }: ReminderEditorProps): Reac
   const [reminder] = useState(storedReminder);
   const title = t('maintenance.reminder.editTitle');
 
-  if (reminder?.state !== 'scheduled' || reminder.deleted) {
-    return <NotFoundFormScreen title={title} message={t('maintenance.reminder.notFoundMessage')} />;
-  }
+  if (reminder === null || reminder.deleted) return <MissingRecordFormScreen title={title} />;
+  if (reminder.state !== 'scheduled') return <ClosedReminderFormScreen title={title} />;
   const { id, vehicleId } = reminder;
 
   async function cancelReminder(): Promise<void> {

@@ -12,7 +12,7 @@ import {
 } from '../../../data/service-records/service-records-hooks';
 import { useVehiclesQuery } from '../../../data/vehicles/vehicles-hooks';
 import type { ListedVehicle } from '../../../data/vehicles/vehicles-repository';
-import { NotFoundFormScreen, UnloadedFormScreen } from '../forms/form-placeholders';
+import { MissingRecordFormScreen, UnloadedFormScreen } from '../forms/form-placeholders';
 import { useClosingAction } from '../forms/use-closing-action';
 import { ServiceForm } from './service-form';
 
@@ -45,7 +45,7 @@ function ServiceEditor({ storedRecord, vehicles }: ServiceEditorProps): ReactEle
   const title = t('maintenance.service.editTitle');
 
   if (record === null || record.deleted) {
-    return <NotFoundFormScreen title={title} message={t('maintenance.service.notFoundMessage')} />;
+    return <MissingRecordFormScreen title={title} />;
   }
   const { id, vehicleId } = record;
 

@@ -26,7 +26,7 @@ export function ServiceHistoryScreen(): ReactElement {
   const historyQuery = useServiceHistoryQuery(vehicleId);
   const totalsQuery = useServiceTotalsQuery(vehicleId);
   const queries = [vehiclesQuery, historyQuery, totalsQuery];
-  const title = t('maintenance.service.history');
+  const title = t('maintenance.service.historyTitle');
 
   if (queries.some((query) => query.isError)) {
     return (
@@ -65,7 +65,7 @@ export function ServiceHistoryScreen(): ReactElement {
     >
       {isEmpty ? (
         <EmptyState
-          illustration="receipt"
+          illustration="document"
           title={t('maintenance.service.emptyTitle')}
           message={t('maintenance.service.emptyMessage')}
         />
