@@ -48,14 +48,19 @@ test('queued and failed messages', async ({ openApp, capture, page, context }) =
   await context.setOffline(true);
   await page.getByLabel('Message').fill(MESSAGE);
   await page.getByRole('button', { name: 'Send feedback' }).click();
+  await expect(page.getByText('Thanks for your feedback')).toBeVisible();
+  await page.getByText('Thanks for your feedback').waitFor({ state: 'hidden' });
   await capture('feedback/offline', { isFullLength: true });
-
-  await page.getByRole('button', { name: /Waiting to send/ }).click();
-  await capture('feedback/queued-sheet');
-  await page.getByRole('button', { name: 'Delete' }).click();
 
   await page.getByRole('button', { name: /Couldn't send/ }).click();
   await capture('feedback/failed-sheet');
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await page
+    .getByRole('button', { name: /Waiting to send/ })
+    .first()
+    .click();
+  await capture('feedback/queued-sheet');
 });
 
 test('loading', async ({ openApp, capture }) => {

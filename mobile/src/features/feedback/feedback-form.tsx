@@ -62,7 +62,13 @@ export function FeedbackForm(): ReactElement {
         />
       )}
       <View>
-        <FormTextField control={form.control} name="text" label={t('feedback.message')} multiline />
+        <FormTextField
+          control={form.control}
+          name="text"
+          label={t('feedback.message')}
+          placeholder={t('feedback.messagePlaceholder')}
+          multiline
+        />
         <CharacterCounter control={form.control} />
       </View>
       <FormTextField
