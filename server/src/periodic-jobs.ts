@@ -17,7 +17,7 @@ export async function purgeExpiredData(context: ServerContext): Promise<void> {
 
 /** Runs the jobs at start and then at an interval. Several instances can run them at once. */
 export function schedulePeriodicJobs(server: ApiServer, context: ServerContext): void {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setInterval> | undefined;
   let latestRun: Promise<void> | undefined;
 
   async function runJobs(): Promise<void> {
