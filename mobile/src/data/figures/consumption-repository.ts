@@ -4,9 +4,25 @@ import { eq, sql } from 'drizzle-orm';
 import { findConsumptionIntervals, type Consumption } from '../../domain/consumption';
 import type { Database } from '../../platform/database';
 import { ENTRY_SORT_KEYS } from '../records/entry-conditions';
+import { definePreparedQuery } from '../records/prepared-query';
 import { entries } from '../schema/entries';
 import { vehicles } from '../schema/vehicles';
-import { CONSUMPTION_COLUMNS, selectIntervalRowIds } from './entry-selections';
+import { CONSUMPTION_COLUMNS, INTERVAL_ROW_IDS } from './entry-selections';
+
+const getIntervalEntriesQuery = definePreparedQuery((database) =>
+  database
+    .select({
+      ...CONSUMPTION_COLUMNS,
+      id: entries.id,
+      vehicleId: entries.vehicleId,
+      vehicleKind: vehicles.kind,
+    })
+    .from(entries)
+    .innerJoin(vehicles, eq(vehicles.id, entries.vehicleId))
+    .where(sql`entries.rowid in (${INTERVAL_ROW_IDS})`)
+    .orderBy(...ENTRY_SORT_KEYS)
+    .prepare(),
+);
 
 /** Returns the consumption of each of `listedEntries` that ends a full-to-full interval, by id. */
 export function getEntryConsumptions(
@@ -18,18 +34,9 @@ export function getEntryConsumptions(
   );
   if (fullEntryIds.size === 0) return new Map();
 
-  const rows = database
-    .select({
-      ...CONSUMPTION_COLUMNS,
-      id: entries.id,
-      vehicleId: entries.vehicleId,
-      vehicleKind: vehicles.kind,
-    })
-    .from(entries)
-    .innerJoin(vehicles, eq(vehicles.id, entries.vehicleId))
-    .where(sql`entries.rowid in (${selectIntervalRowIds([...fullEntryIds])})`)
-    .orderBy(...ENTRY_SORT_KEYS)
-    .all();
+  const rows = getIntervalEntriesQuery(database).all({
+    fullEntryIds: JSON.stringify([...fullEntryIds]),
+  });
 
   const kindsByVehicleId = new Map(rows.map((row) => [row.vehicleId, row.vehicleKind]));
   const intervals = [...kindsByVehicleId].flatMap(([vehicleId, vehicleKind]) => {

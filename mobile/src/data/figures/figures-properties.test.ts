@@ -9,7 +9,6 @@ import { deriveEntryColumns } from '../records/entry-columns';
 import { entries as entriesTable } from '../schema/entries';
 import { getEntryConsumptions } from './consumption-repository';
 import { getLifetimeFigures } from './lifetime-repository';
-import { getCurrentOdometer } from './odometer-repository';
 import { getStatistics, getVehicleFigures } from './statistics-repository';
 
 const YEAR = getMonthlyPeriod('2027-12', 12);
@@ -48,7 +47,7 @@ describe('properties of the figures', () => {
 
       const sumKm = monthly.reduce((sum, month) => sum + month.distanceKm, 0);
       expect(sumKm).toBeCloseTo(
-        getCurrentOdometer(database, vehicle).odometerKm - vehicle.startOdometer,
+        getLifetimeFigures(database)[vehicle.id].odometerKm - vehicle.startOdometer,
       );
     });
   });
@@ -96,7 +95,7 @@ describe('the indexed reads and a calculation over the whole history', () => {
       const expected =
         estimateOdometerReadings(vehicle, entries).at(-1)?.odometerKm ?? vehicle.startOdometer;
 
-      expect(getCurrentOdometer(database, vehicle).odometerKm).toBe(expected);
+      expect(getLifetimeFigures(database)[vehicle.id].odometerKm).toBe(expected);
     });
   });
 

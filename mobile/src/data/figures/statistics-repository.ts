@@ -11,6 +11,7 @@ import {
 } from '../../domain/vehicle-figures';
 import type { Database } from '../../platform/database';
 import { ENTRY_SORT_KEYS, isRecordedInRange } from '../records/entry-conditions';
+import { definePreparedQuery } from '../records/prepared-query';
 import { isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';
 import { fuelTypes } from '../schema/fuel-types';
@@ -18,10 +19,11 @@ import { sumServiceCostsByVehicle } from '../service-records/service-records-rep
 import type { ListedVehicle } from '../vehicles/vehicles-repository';
 import {
   CONSUMPTION_COLUMNS,
+  getPeriodParameters,
   LAST_DATE,
+  OPEN_INTERVAL_ROW_IDS,
   PERIOD_COLUMNS,
-  selectOpenIntervalRowIds,
-  selectPeriodRowIds,
+  PERIOD_ROW_IDS,
 } from './entry-selections';
 
 export interface FuelTypeSpending {
@@ -78,20 +80,24 @@ export function getStatistics(
   };
 }
 
+const getFigureEntriesQuery = definePreparedQuery((database) =>
+  database
+    .select({ ...PERIOD_COLUMNS, ...CONSUMPTION_COLUMNS, vehicleId: entries.vehicleId })
+    .from(entries)
+    .where(sql`rowid in (${OPEN_INTERVAL_ROW_IDS} union all ${PERIOD_ROW_IDS})`)
+    .orderBy(...ENTRY_SORT_KEYS)
+    .prepare(),
+);
+
 /** Includes all later entries, which can be top-ups. The screens' ranges end this month. */
 function listFigureEntries(
   database: Database,
   vehicles: readonly Vehicle[],
   range: DateRange,
 ): (PeriodEntry & ConsumptionEntry & { vehicleId: string })[] {
-  const periodRowIds = selectPeriodRowIds(vehicles, { ...range, endDate: LAST_DATE });
-  const intervalRowIds = selectOpenIntervalRowIds(vehicles, range);
-  return database
-    .select({ ...PERIOD_COLUMNS, ...CONSUMPTION_COLUMNS, vehicleId: entries.vehicleId })
-    .from(entries)
-    .where(sql`rowid in (${intervalRowIds} union all ${periodRowIds})`)
-    .orderBy(...ENTRY_SORT_KEYS)
-    .all();
+  return getFigureEntriesQuery(database).all(
+    getPeriodParameters(vehicles, { ...range, endDate: LAST_DATE }),
+  );
 }
 
 function listFuelTypeSpending(
