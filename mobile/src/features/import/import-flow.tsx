@@ -65,7 +65,7 @@ export function ImportFlow({ loadedFile, onBack, onPickFile }: ImportFlowProps):
         initialMapping={answers.columns ?? columnsQuestion.guess}
         onBack={onBack}
         onConfirm={(columns) => {
-          setAnswers({ ...answers, columns });
+          setAnswers({ columns });
           setChoices(DEFAULT_CHOICES);
           setAreColumnsConfirmed(true);
         }}

@@ -7,7 +7,7 @@ import { roundMoney } from '../../../domain/money';
 import type { ImportedEntry } from '../parser/import-types';
 
 /** Each function returns true if it finds an equal stored record, which then matches no other. */
-export interface DuplicateMatcher {
+interface DuplicateMatcher {
   matchEntry: (entry: EntryIdentity) => boolean;
   matchServiceRecord: (record: ServiceIdentity) => boolean;
 }

@@ -5,7 +5,7 @@ import { ENERGY_BY_ENTRY_KIND } from '../../../domain/vehicle-kinds';
 import type { ImportedEntry } from '../parser/import-types';
 import { normalizeName } from '../values/free-text';
 
-export interface FuelTypeResolver {
+interface FuelTypeResolver {
   /** An entry without a fuel name gets `vehicleDefaultId` if that type has the entry's energy. */
   resolveId: (entry: ImportedEntry, vehicleDefaultId: string | null) => string;
   /** The types that `resolveId` has had to create. */

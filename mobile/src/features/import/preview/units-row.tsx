@@ -23,7 +23,8 @@ export function UnitsRow({ conventions, onAnswer }: UnitsRowProps): ReactElement
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('import.preview.units');
-  const unitNames = UNIT_QUESTIONS.map(({ kind }) => t(CONVENTION_LABEL_KEYS[conventions[kind]]));
+  const { distanceUnit, quantityUnit } = conventions;
+  const unitNames = [distanceUnit, quantityUnit].map((unit) => t(CONVENTION_LABEL_KEYS[unit]));
 
   return (
     <>

@@ -5,7 +5,7 @@ import { toRecordedDateTime, type IsoDate } from '../../../domain/dates';
 import type { DateOrder } from '../parser/import-types';
 import { normalizeCell } from './number-text';
 
-export interface DateText {
+interface DateText {
   /** Day, month and year as digits, in the order of the cell. */
   parts: string[];
   /** The orders that the spelling allows. */

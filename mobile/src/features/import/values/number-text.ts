@@ -4,7 +4,7 @@ import type { DecimalMark } from '../parser/import-types';
 import { findCurrency } from './currency-text';
 import { hasUnit } from './unit-text';
 
-export interface NumberText {
+interface NumberText {
   /** Digits and separators. */
   digits: string;
   exponent: number;
