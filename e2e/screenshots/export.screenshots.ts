@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { buildEntry, buildServiceRecord, buildVehicle } from '../../mobile/test/builders';
 import { MARCH_ENTRIES } from '../../mobile/test/reports';
 import type { AppScenario } from '../support/preview-page';
@@ -16,6 +18,16 @@ const STATES: Record<string, AppScenario> = {
     entries: [buildEntry({ totalCost: 12_345_678.9 }), ...MARCH_ENTRIES],
   },
 };
+
+/** Holds chunked work at its next yield once a progress bar is visible. */
+async function suspendTimersDuringProgress(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    new MutationObserver(() => {
+      if (document.querySelector('[role="progressbar"]'))
+        Reflect.set(window, 'setTimeout', () => 0);
+    }).observe(document.body, { subtree: true, childList: true });
+  });
+}
 
 for (const [name, scenario] of Object.entries(STATES)) {
   test(name, async ({ openApp, capture }) => {
@@ -53,10 +65,9 @@ test('with service, failed and generating', async ({ openApp, page, capture, set
   await capture('export/failed');
 
   await setFaults({});
-  // exceljs compresses in setImmediate callbacks, so this holds the export in progress.
-  await page.evaluate('window.setImmediate = () => {}');
+  await suspendTimersDuringProgress(page);
   await page.getByRole('radio', { name: 'Excel' }).click();
   await page.getByRole('button', { name: 'Share Excel' }).click();
-  await expect(page.getByText('Creating report…')).toBeVisible();
   await capture('export/generating');
+  await expect(page.getByText('Creating report…')).toBeVisible();
 });
