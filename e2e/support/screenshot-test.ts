@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { CDPSession, Page } from '@playwright/test';
 
 import { test as appTest } from './app-test';
+import { waitUntilIdle } from './idle';
 import { LARGE_PHONE, SMALL_PHONE, type PhoneScreen } from './phone-screens';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
@@ -23,22 +24,6 @@ interface ScreenshotFixtures {
   devToolsSession: CDPSession;
   /** Writes `screenshots/NAME.{light,dark}.{390,320}.png`. `isFullLength` shows all of a scrolling screen. */
   capture: (name: string, options?: { isFullLength?: boolean }) => Promise<void>;
-}
-
-/** Resolves after 8 frames without a DOM change, or after 120 frames if an animation never ends. */
-async function waitUntilIdle(page: Page): Promise<void> {
-  await page.evaluate(async () => {
-    let idleFrameCount = 0;
-    const observer = new MutationObserver(() => {
-      idleFrameCount = 0;
-    });
-    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    for (let frameCount = 0; frameCount < 120 && idleFrameCount < 8; frameCount += 1) {
-      await new Promise(requestAnimationFrame);
-      idleFrameCount += 1;
-    }
-    observer.disconnect();
-  });
 }
 
 async function emulateScreen(page: Page, session: CDPSession, screen: PhoneScreen): Promise<void> {

@@ -33,6 +33,7 @@ export async function openBrowserDatabase(fileName: string): Promise<Database> {
     get<Uint8Array>(fileName),
   ]);
   const client = new sqlJs.Database(savedFile ?? getInitialFile());
+  if (savedFile === undefined) await set(fileName, client.export());
   saveAfterWrites(client, fileName);
   injectDatabaseFaults(client, () => window.previewOptions?.faults ?? {});
   return drizzle(client);
