@@ -1,5 +1,5 @@
 import type { Reminder, Vehicle } from '@tankwatt/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 
 import type { IsoDate } from '../../domain/dates';
 import {
@@ -9,6 +9,7 @@ import {
 } from '../../domain/reminders/status';
 import { getPaceRange, getVehicleProgress } from '../../domain/reminders/vehicle-progress';
 import type { Database } from '../../platform/database';
+import { definePreparedQuery } from '../records/prepared-query';
 import { getRecordColumns, isNotDeleted } from '../records/record-tables';
 import { reminders } from '../schema/reminders';
 import { vehicles } from '../schema/vehicles';
@@ -19,12 +20,8 @@ interface VehicleReminders {
   openReminders: Reminder[];
 }
 
-/** Omits archived vehicles. A null `vehicleId` selects every other vehicle. */
-export function listOpenRemindersByVehicle(
-  database: Database,
-  vehicleId: string | null,
-): VehicleReminders[] {
-  const rows = database
+const getOpenRemindersQuery = definePreparedQuery((database) =>
+  database
     .select({ reminder: getRecordColumns('reminder'), vehicle: getRecordColumns('vehicle') })
     .from(reminders)
     .innerJoin(vehicles, eq(vehicles.id, reminders.vehicleId))
@@ -32,14 +29,24 @@ export function listOpenRemindersByVehicle(
       and(
         isNotDeleted(reminders),
         eq(reminders.state, 'scheduled'),
-        vehicleId === null ? undefined : eq(reminders.vehicleId, vehicleId),
+        or(
+          isNull(sql.placeholder('vehicleId')),
+          eq(reminders.vehicleId, sql.placeholder('vehicleId')),
+        ),
         isNotDeleted(vehicles),
         eq(vehicles.archived, false),
       ),
     )
     .orderBy(reminders.title, reminders.id)
-    .all();
+    .prepare(),
+);
 
+/** Omits archived vehicles. A null `vehicleId` selects every other vehicle. */
+export function listOpenRemindersByVehicle(
+  database: Database,
+  vehicleId: string | null,
+): VehicleReminders[] {
+  const rows = getOpenRemindersQuery(database).all({ vehicleId });
   const groupsByVehicleId = new Map<string, VehicleReminders>();
   for (const { reminder, vehicle } of rows) {
     const group = groupsByVehicleId.get(vehicle.id) ?? { vehicle, openReminders: [] };

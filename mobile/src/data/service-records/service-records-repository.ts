@@ -4,6 +4,7 @@ import { and, asc, between, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { DateRange, IsoDate } from '../../domain/dates';
 import type { OdometerReading } from '../../domain/odometer';
 import type { Database } from '../../platform/database';
+import { definePreparedQuery } from '../records/prepared-query';
 import { getRecordColumns, isNotDeleted } from '../records/record-tables';
 import { serviceRecords } from '../schema/service-records';
 
@@ -88,18 +89,14 @@ export function sumServiceCostsByVehicle(
   return new Map(rows.map((row) => [row.vehicleId, row.totalCost]));
 }
 
-/** Returns the readings from `startDate` on, and each vehicle's highest reading of any date. */
-export function listServiceReadings(
-  database: Database,
-  vehicleIds: readonly string[],
-  startDate: IsoDate,
-): (OdometerReading & { vehicleId: string })[] {
-  const vehicles = sql`json_each(${JSON.stringify(vehicleIds)}) as vehicle`;
+const getServiceReadingsQuery = definePreparedQuery((database) => {
+  const vehicles = sql`json_each(${sql.placeholder('vehicleIds')}) as vehicle`;
   const readings = sql.raw(
     'service_records where deleted = 0 and odometer is not null and vehicle_id = vehicle.value',
   );
   const rowIds = sql`
-    select service_records.rowid from ${vehicles} cross join ${readings} and date >= ${startDate}
+    select service_records.rowid from ${vehicles} cross join ${readings}
+      and date >= ${sql.placeholder('startDate')}
     union all
     select (select rowid from ${readings} order by odometer desc limit 1) from ${vehicles}`;
 
@@ -111,5 +108,17 @@ export function listServiceReadings(
     })
     .from(serviceRecords)
     .where(sql`rowid in (${rowIds})`)
-    .all();
+    .prepare();
+});
+
+/** Returns the readings from `startDate` on, and each vehicle's highest reading of any date. */
+export function listServiceReadings(
+  database: Database,
+  vehicleIds: readonly string[],
+  startDate: IsoDate,
+): (OdometerReading & { vehicleId: string })[] {
+  return getServiceReadingsQuery(database).all({
+    vehicleIds: JSON.stringify(vehicleIds),
+    startDate,
+  });
 }
