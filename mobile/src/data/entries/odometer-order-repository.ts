@@ -1,5 +1,5 @@
-import { and, asc, desc, eq, gt, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
-import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, asc, desc, eq, gt, isNotNull, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
 import {
   findOdometerConflict,
@@ -11,7 +11,8 @@ import {
   type OdometerChain,
 } from '../../domain/odometer-order';
 import type { Database } from '../../platform/database';
-import { hasIdIn, isNotDeleted } from '../records/record-tables';
+import { definePreparedQuery } from '../records/prepared-query';
+import { isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';
 import { vehicles } from '../schema/vehicles';
 
@@ -38,7 +39,7 @@ interface AdjacencyClauses {
 function createAdjacencyClauses(
   chain: OdometerChain,
   direction: Direction,
-  position: { vehicleId: string | SQLiteColumn; instantMs: number | SQLiteColumn },
+  position: { vehicleId: SQLWrapper; instantMs: SQLWrapper },
 ): AdjacencyClauses {
   const { compare, sort } = DIRECTIONS[direction];
   return {
@@ -52,25 +53,45 @@ function createAdjacencyClauses(
   };
 }
 
+type FindReading = (database: Database, position: EntryPosition) => DatedReading | null;
+
+function defineReadingLookup(chain: OdometerChain, direction: Direction): FindReading {
+  const getQuery = definePreparedQuery((database) => {
+    const { condition, order } = createAdjacencyClauses(chain, direction, {
+      vehicleId: sql.placeholder('vehicleId'),
+      instantMs: sql.placeholder('instantMs'),
+    });
+    return database
+      .select({ readingKm: sql<number>`${entries[chain]}`, date: entries.localDate })
+      .from(entries)
+      .where(and(condition, sql`${entries.id} is not ${sql.placeholder('entryId')}`))
+      .orderBy(...order)
+      .limit(1)
+      .prepare();
+  });
+  return (database, { vehicleId, dateTime, entryId }) =>
+    getQuery(database).all({ vehicleId, entryId, instantMs: Date.parse(dateTime) })[0] ?? null;
+}
+
+function defineChainLookups(chain: OdometerChain): Record<Direction, FindReading> {
+  return {
+    previous: defineReadingLookup(chain, 'previous'),
+    next: defineReadingLookup(chain, 'next'),
+  };
+}
+
+const READING_LOOKUPS = {
+  odometer: defineChainLookups('odometer'),
+  evOdometer: defineChainLookups('evOdometer'),
+};
+
 export function getAdjacentReadings(
   database: Database,
   chain: OdometerChain,
-  { vehicleId, dateTime, entryId }: EntryPosition,
+  position: EntryPosition,
 ): AdjacentReadings {
-  function findReading(direction: Direction): DatedReading | null {
-    const position = { vehicleId, instantMs: Date.parse(dateTime) };
-    const { condition, order } = createAdjacencyClauses(chain, direction, position);
-    const [reading = null] = database
-      .select({ readingKm: sql<number>`${entries[chain]}`, date: entries.localDate })
-      .from(entries)
-      .where(and(condition, entryId === null ? undefined : ne(entries.id, entryId)))
-      .orderBy(...order)
-      .limit(1)
-      .all();
-    return reading;
-  }
-
-  return { previous: findReading('previous'), next: findReading('next') };
+  const lookups = READING_LOOKUPS[chain];
+  return { previous: lookups.previous(database, position), next: lookups.next(database, position) };
 }
 
 const origin = alias(entries, 'origin');
@@ -92,12 +113,8 @@ function selectChain(
   };
 }
 
-/** Returns those of `entryIds` whose reading is out of order on either chain. */
-export function findConflictingEntryIds(
-  database: Database,
-  entryIds: readonly string[],
-): Set<string> {
-  const conflictingRows = database
+const getChainsQuery = definePreparedQuery((database) =>
+  database
     .select({
       id: origin.id,
       odometer: selectChain('odometer'),
@@ -105,8 +122,17 @@ export function findConflictingEntryIds(
     })
     .from(origin)
     .leftJoin(vehicles, eq(vehicles.id, origin.vehicleId))
-    .where(hasIdIn(origin, entryIds))
-    .all()
+    .where(sql`${origin.id} in (select value from json_each(${sql.placeholder('idsJson')}))`)
+    .prepare(),
+);
+
+/** Returns those of `entryIds` whose reading is out of order on either chain. */
+export function findConflictingEntryIds(
+  database: Database,
+  entryIds: readonly string[],
+): Set<string> {
+  const conflictingRows = getChainsQuery(database)
+    .all({ idsJson: JSON.stringify(entryIds) })
     .filter((row) =>
       ODOMETER_CHAINS.some(
         (chain) => findOdometerConflict(row[chain].readingKm, row[chain]) !== null,

@@ -7,6 +7,7 @@ import type { Database } from '../../platform/database';
 import { findConflictingEntryIds } from '../entries/odometer-order-repository';
 import { getEntryConsumptions } from '../figures/consumption-repository';
 import { ENTRY_SORT_KEYS } from '../records/entry-conditions';
+import { definePreparedQuery } from '../records/prepared-query';
 import { getRecordColumns } from '../records/record-tables';
 import { entries } from '../schema/entries';
 import { fuelTypes } from '../schema/fuel-types';
@@ -44,9 +45,13 @@ export interface HistoryPage {
 
 const [instantKey, readingKey, idKey] = ENTRY_SORT_KEYS;
 
+const getFuelTypeNamesQuery = definePreparedQuery((database) =>
+  database.select({ id: fuelTypes.id, name: fuelTypes.name }).from(fuelTypes).prepare(),
+);
+
 /** Includes deleted fuel types, whose names History keeps. */
 function getFuelTypeNames(database: Database): Map<string, string> {
-  const rows = database.select({ id: fuelTypes.id, name: fuelTypes.name }).from(fuelTypes).all();
+  const rows = getFuelTypeNamesQuery(database).all();
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 

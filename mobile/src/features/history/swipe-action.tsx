@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,11 @@ import { useTheme } from '../../theme/theme-provider';
 export type EntryAction = 'edit' | 'delete';
 
 /** The panel that a swipe reveals. A screen reader uses the row's accessibility actions instead. */
-export function SwipeAction({ action }: { action: EntryAction }): ReactElement {
+export const SwipeAction = memo(function SwipeAction({
+  action,
+}: {
+  action: EntryAction;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { Icon, color, backgroundColor } = {
@@ -27,7 +31,7 @@ export function SwipeAction({ action }: { action: EntryAction }): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: {
