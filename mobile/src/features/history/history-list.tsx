@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useNavigation } from 'expo-router';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,6 +30,7 @@ export function HistoryList({ filters, vehicles, onClearFilters }: HistoryListPr
   const { t } = useTranslation();
   const { data, isPending, isError, hasNextPage, fetchNextPage, refetch } =
     useHistoryQuery(filters);
+  const navigation = useNavigation();
   const rows = useMemo(() => createHistoryRows(data?.pages ?? []), [data]);
   const listRef = useRef<FlashListRef<HistoryRow>>(null);
   const namedVehicles = filters.vehicleId === null && vehicles.length > 1 ? vehicles : [];
@@ -36,6 +38,11 @@ export function HistoryList({ filters, vehicles, onClearFilters }: HistoryListPr
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [filters]);
+
+  // On a hidden screen the rows measure 0 in height, so the end is reached after every page.
+  function loadNextPage(): void {
+    if (hasNextPage && navigation.isFocused()) void fetchNextPage({ cancelRefetch: false });
+  }
 
   function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
     if (row.type === 'month') return <MonthHeader month={row.month} totalCost={row.totalCost} />;
@@ -71,7 +78,7 @@ export function HistoryList({ filters, vehicles, onClearFilters }: HistoryListPr
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       // When enabled, it scrolls an entry that was added or restored at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
