@@ -55,5 +55,5 @@ it('deletes a changed entry without a question and restores it with Undo', async
 it('says that an unknown entry was not found', async () => {
   await renderApp({ route });
 
-  expect(screen.getByText('Entry not found')).toBeOnTheScreen();
+  expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
 });

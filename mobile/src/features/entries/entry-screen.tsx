@@ -2,11 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/ui/button';
-import { EmptyState } from '../../components/ui/empty-state';
 import { ErrorState } from '../../components/ui/error-state';
 import { FormScreen } from '../../components/ui/form-screen';
-import { navigateBack } from '../../components/ui/navigation';
+import { MissingRecordState } from '../../components/ui/missing-record-state';
 import { Skeleton } from '../../components/ui/skeleton';
 import { AddFirstVehicleCard } from '../../components/vehicles/add-first-vehicle-card';
 import { useEntryFormQuery, type EntryFormData } from '../../data/entries/entry-hooks';
@@ -55,17 +53,7 @@ function LoadedEntryScreen({ title, params, data }: LoadedEntryScreenProps): Rea
   }
   return (
     <FormScreen title={title}>
-      {params.id === undefined ? (
-        <AddFirstVehicleCard />
-      ) : (
-        <EmptyState
-          illustration="search"
-          title={t('entries.notFoundTitle')}
-          message={t('entries.notFoundMessage')}
-        >
-          <Button label={t('common.back')} onPress={navigateBack} />
-        </EmptyState>
-      )}
+      {params.id === undefined ? <AddFirstVehicleCard /> : <MissingRecordState />}
     </FormScreen>
   );
 }
