@@ -4,12 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { MonthlyPeriod, VehicleFigures } from '../../domain/vehicle-figures';
 import { useLocalQuery } from '../local-query';
 import type { ListedVehicle } from '../vehicles/vehicles-repository';
-import { getLifetimeFigures, type LifetimeFigures } from './lifetime-repository';
 import { getStatistics, getVehicleFigures, type Statistics } from './statistics-repository';
-
-export function useLifetimeFiguresQuery(): UseQueryResult<Record<string, LifetimeFigures>> {
-  return useLocalQuery(['lifetimeFigures'], getLifetimeFigures);
-}
 
 export function useVehicleFiguresQuery(
   vehicle: Vehicle,
