@@ -25,7 +25,7 @@ export function buildDeviceLocale(overrides: Partial<DeviceLocale> = {}): Device
   };
 }
 
-export function createFakeSystemUi(): jest.Mocked<SystemUi> {
+function createFakeSystemUi(): jest.Mocked<SystemUi> {
   return {
     hideSplashScreen: jest.fn(),
     interceptBackButton: jest.fn().mockReturnValue(() => {}),
