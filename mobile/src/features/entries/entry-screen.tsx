@@ -37,7 +37,6 @@ export function EntryScreen(): ReactElement {
 }
 
 function LoadedEntryScreen({ title, params, data }: LoadedEntryScreenProps): ReactElement {
-  const { t } = useTranslation();
   const settings = useSettings();
   // A sync or deletion must not replace the entry under an open form.
   const [savedEntry] = useState(data.entry);
