@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { reformatNumberInput, type NumberInputFormat } from '../../domain/number-input';
 import { useFormatter } from '../../i18n/localization-provider';
@@ -18,10 +19,11 @@ export function FormNumberField<Values extends FieldValues, Output>({
   format,
   ...fieldProps
 }: FormNumberFieldProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
   const { locale } = useFormatter();
   return (
     <FormTextField
-      {...getNumberKeyboardProps(fieldProps.onSubmitEditing)}
+      {...getNumberKeyboardProps(t, fieldProps.onSubmitEditing)}
       {...fieldProps}
       formatOnBlur={(text) => reformatNumberInput(text, format, locale)}
     />

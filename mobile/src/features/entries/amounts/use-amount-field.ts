@@ -41,7 +41,7 @@ export function useAmountField(
   }
 
   return {
-    ...getNumberKeyboardProps(nextName === null ? undefined : () => form.setFocus(nextName)),
+    ...getNumberKeyboardProps(t, nextName === null ? undefined : () => form.setFocus(nextName)),
     ref,
     value: showsTypedText ? typedText : amountText,
     placeholder: formatNumberInput(amount ?? 0, format, locale),
