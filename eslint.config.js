@@ -123,6 +123,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...MISSING_IN_HERMES,
+        { object: 'router', property: 'push', message: 'A double tap pushes twice; use navigate.' },
         { object: 'process', property: 'env', message: 'Only an entry point reads settings.' },
       ],
       'no-restricted-syntax': ['error', WEB_BRANCH, COLOR_LITERAL],

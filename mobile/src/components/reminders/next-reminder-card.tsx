@@ -16,7 +16,7 @@ export function NextReminderCard({ vehicleId }: { vehicleId: string }): ReactEle
   if (!status?.nextTrigger) return null;
 
   const { reminder, urgency, nextTrigger } = status;
-  const openReminder = (): void => router.push(`/reminders/${reminder.id}`);
+  const openReminder = (): void => router.navigate(`/reminders/${reminder.id}`);
 
   if (urgency !== 'upcoming') {
     return (

@@ -14,7 +14,7 @@ export function AddFirstVehicleCard({ message }: { message?: string }): ReactEle
       title={t('vehicles.addFirstTitle')}
       message={message ?? t('vehicles.addFirstMessage')}
     >
-      <Button label={t('common.addVehicle')} onPress={() => router.push('/vehicles/new')} />
+      <Button label={t('common.addVehicle')} onPress={() => router.navigate('/vehicles/new')} />
     </EmptyState>
   );
 }

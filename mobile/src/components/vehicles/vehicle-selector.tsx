@@ -46,7 +46,7 @@ export function VehicleSelector({
 
   function openVehicleForm(): void {
     setIsOpen(false);
-    router.push('/vehicles/new');
+    router.navigate('/vehicles/new');
   }
 
   return (

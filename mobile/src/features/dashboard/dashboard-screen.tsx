@@ -81,7 +81,7 @@ function HeaderActions({ vehicles, selectedVehicleId }: HeaderActionsProps): Rea
         icon={CalendarDays}
         accessibilityLabel={t('dashboard.openMaintenance')}
         edge="end"
-        onPress={() => router.push('/maintenance')}
+        onPress={() => router.navigate('/maintenance')}
       />
     </>
   );
@@ -98,7 +98,7 @@ function NoVehicleState(): ReactElement {
         {hasServer && (
           <TextButton
             label={t('dashboard.signIn')}
-            onPress={() => router.push('/account/sign-in')}
+            onPress={() => router.navigate('/account/sign-in')}
           />
         )}
       </View>

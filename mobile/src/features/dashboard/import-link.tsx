@@ -6,5 +6,7 @@ import { TextButton } from '../../components/ui/text-button';
 
 export function ImportLink(): ReactElement {
   const { t } = useTranslation();
-  return <TextButton label={t('dashboard.importHistory')} onPress={() => router.push('/import')} />;
+  return (
+    <TextButton label={t('dashboard.importHistory')} onPress={() => router.navigate('/import')} />
+  );
 }

@@ -83,7 +83,7 @@ function FirstEntryCard({ vehicleId }: { vehicleId: string }): ReactElement {
     >
       <Button
         label={t('dashboard.firstEntryAction')}
-        onPress={() => router.push({ pathname: '/entries/new', params: { vehicleId } })}
+        onPress={() => router.navigate({ pathname: '/entries/new', params: { vehicleId } })}
       />
     </EmptyState>
   );
@@ -109,7 +109,7 @@ function LatestEntriesSection({ vehicleId, items }: LatestEntriesSectionProps): 
             key={item.entry.id}
             item={item}
             today={today}
-            onPress={() => router.push(`/entries/${item.entry.id}`)}
+            onPress={() => router.navigate(`/entries/${item.entry.id}`)}
           />
         ))}
       </RowGroup>

@@ -48,7 +48,10 @@ export function FuelTypePicker(): ReactElement {
   function openFuelTypeForm(): void {
     idsBeforeAddingRef.current = inputContext.fuelTypes.map(({ id }) => id);
     setIsSheetOpen(false);
-    router.push({ pathname: '/fuel-types/new', params: { energy: ENERGY_BY_ENTRY_KIND[kind] } });
+    router.navigate({
+      pathname: '/fuel-types/new',
+      params: { energy: ENERGY_BY_ENTRY_KIND[kind] },
+    });
   }
 
   if (selectedFuelType === null) {

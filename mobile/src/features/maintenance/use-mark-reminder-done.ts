@@ -24,7 +24,8 @@ export function useMarkReminderDone(): (reminderId: string) => Promise<void> {
       onUndo: () => undoMutation.mutateAsync(reminderId),
       action: {
         label: t('maintenance.logService'),
-        onPress: () => router.push({ pathname: '/service-records/new', params: { reminderId } }),
+        onPress: () =>
+          router.navigate({ pathname: '/service-records/new', params: { reminderId } }),
       },
     });
   };

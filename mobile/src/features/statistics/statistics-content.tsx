@@ -52,7 +52,7 @@ export function StatisticsContent({ vehicles, monthCount }: StatisticsContentPro
         >
           <Button
             label={t('common.addEntry')}
-            onPress={() => router.push({ pathname: '/entries/new', params: { vehicleId } })}
+            onPress={() => router.navigate({ pathname: '/entries/new', params: { vehicleId } })}
           />
         </EmptyState>
       )}

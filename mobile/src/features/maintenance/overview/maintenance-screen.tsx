@@ -51,12 +51,15 @@ export function MaintenanceScreen(): ReactElement {
   }
 
   function openServiceForm(): void {
-    router.push({ pathname: '/service-records/new', params: { vehicleId, date: selectedDate } });
+    router.navigate({
+      pathname: '/service-records/new',
+      params: { vehicleId, date: selectedDate },
+    });
   }
 
   function openReminderForm(): void {
     const date = selectedDate > today ? selectedDate : null;
-    router.push({ pathname: '/reminders/new', params: { vehicleId, date } });
+    router.navigate({ pathname: '/reminders/new', params: { vehicleId, date } });
   }
 
   const isEmpty = data.statuses.length === 0 && data.serviceTotals.recordCount === 0;

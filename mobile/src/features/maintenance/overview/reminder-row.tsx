@@ -37,7 +37,7 @@ export function ReminderRow({ status, onDone }: ReminderRowProps): ReactElement 
       title={reminder.title}
       subtitle={formatSubtitle(status, textContext)}
       valueCaption={onDone ? undefined : remainder}
-      onPress={() => router.push(`/reminders/${reminder.id}`)}
+      onPress={() => router.navigate(`/reminders/${reminder.id}`)}
       action={
         onDone && (
           <TextButton

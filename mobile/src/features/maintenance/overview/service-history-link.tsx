@@ -26,7 +26,7 @@ export function ServiceHistoryLink({ vehicleId, totals }: ServiceHistoryLinkProp
           title={t('maintenance.service.recordCount', { count: totals.recordCount })}
           value={formatter.formatMoney(totals.totalCost)}
           hasChevron
-          onPress={() => router.push({ pathname: '/service-records', params: { vehicleId } })}
+          onPress={() => router.navigate({ pathname: '/service-records', params: { vehicleId } })}
         />
       </RowGroup>
     </Section>

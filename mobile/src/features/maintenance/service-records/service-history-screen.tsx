@@ -59,7 +59,9 @@ export function ServiceHistoryScreen(): ReactElement {
       footer={
         <Button
           label={t('maintenance.logService')}
-          onPress={() => router.push({ pathname: '/service-records/new', params: { vehicleId } })}
+          onPress={() =>
+            router.navigate({ pathname: '/service-records/new', params: { vehicleId } })
+          }
         />
       }
     >

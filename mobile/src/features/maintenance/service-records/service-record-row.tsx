@@ -31,7 +31,7 @@ export function ServiceRecordRow({ record, vehicles }: ServiceRecordRowProps): R
       valueCaption={
         record.odometer === null ? undefined : formatter.formatDistance(record.odometer)
       }
-      onPress={() => router.push(`/service-records/${record.id}`)}
+      onPress={() => router.navigate(`/service-records/${record.id}`)}
     >
       {record.note !== '' && (
         <Text variant="bodySmall" isSecondary numberOfLines={2}>
