@@ -27,6 +27,8 @@ export function buildDeviceLocale(overrides: Partial<DeviceLocale> = {}): Device
 
 function createFakeSystemUi(): jest.Mocked<SystemUi> {
   return {
+    announce: jest.fn(),
+    getMessageTimeoutMs: jest.fn(async (defaultTimeoutMs) => defaultTimeoutMs),
     hideSplashScreen: jest.fn(),
     interceptBackButton: jest.fn().mockReturnValue(() => {}),
     openSettings: jest.fn().mockResolvedValue(undefined),

@@ -3,6 +3,8 @@ import { waitUntilDatabaseSaved } from './browser-database';
 import { DIRECTION_STORAGE_KEY } from './preview-options';
 
 export const browserSystemUi: SystemUi = {
+  announce: () => {},
+  getMessageTimeoutMs: async (defaultTimeoutMs) => defaultTimeoutMs,
   // A page has no splash screen. Playwright waits for this attribute.
   hideSplashScreen: () => document.body.setAttribute('data-ready', ''),
   interceptBackButton: (listener) => {

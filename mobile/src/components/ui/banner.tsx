@@ -8,6 +8,7 @@ import { useTheme } from '../../theme/theme-provider';
 import type { LabeledAction } from './labeled-action';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 const VERTICAL_PADDING = 14;
 
@@ -28,11 +29,12 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { container, text } = useTheme().colors[colorRole];
+  useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor: container }]}>
       <Icon size={20} color={text} />
       <View style={styles.content}>
-        <View accessible role="alert" aria-live="polite" style={styles.texts}>
+        <View accessible role="alert" style={styles.texts}>
           <Text variant="labelLarge" color={text}>
             {title}
           </Text>

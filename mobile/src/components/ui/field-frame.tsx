@@ -5,6 +5,7 @@ import type { Colors } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme-provider';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldFrameProps {
   label: string;
@@ -21,6 +22,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(error ? `${label}, ${error}` : null);
   return (
     <View style={styles.frame}>
       <Text variant="labelMedium" isSecondary>
@@ -28,7 +30,7 @@ export function FieldFrame({
       </Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="labelMedium" color={colors.error.text}>
+        <Text role="alert" variant="labelMedium" color={colors.error.text}>
           {error}
         </Text>
       ) : null}

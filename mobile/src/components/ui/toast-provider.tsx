@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../platform/services';
 import { SPACING } from '../../theme/metrics';
 import { Toast, type ToastContent } from './toast';
 
@@ -18,16 +19,26 @@ export const ToastOffsetContext = createContext<((bottomOffset: number) => void)
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const { systemUi } = useServices();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastContent | null>(null);
   const [bottomOffset, setBottomOffset] = useState(0);
 
   useEffect(() => {
     if (toast === null) return;
-    const timeoutMs = toast.onUndo || toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
-    const timeout = setTimeout(() => setToast(null), timeoutMs);
-    return () => clearTimeout(timeout);
-  }, [toast]);
+    systemUi.announce(toast.message);
+
+    let isCurrent = true;
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    const defaultTimeoutMs = toast.onUndo || toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+    void systemUi.getMessageTimeoutMs(defaultTimeoutMs).then((timeoutMs) => {
+      if (isCurrent) timeout = setTimeout(() => setToast(null), timeoutMs);
+    });
+    return () => {
+      isCurrent = false;
+      clearTimeout(timeout);
+    };
+  }, [systemUi, toast]);
 
   async function runUndo(): Promise<void> {
     setToast(null);

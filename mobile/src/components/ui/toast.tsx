@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { MINIMUM_TOUCH_TARGET, MOTION_DURATION_MS, RADII, SPACING } from '../../theme/metrics';
@@ -19,10 +19,6 @@ export interface ToastContent {
 export function Toast({ message, onUndo, action }: ToastContent): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
 
   return (
     <Animated.View

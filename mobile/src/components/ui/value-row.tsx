@@ -6,6 +6,7 @@ import { useTheme } from '../../theme/theme-provider';
 import { RowChevron } from './row-chevron';
 import { RowContainer, type RowContainerProps } from './row-container';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface ValueRowProps extends RowContainerProps {
   label: string;
@@ -23,6 +24,7 @@ export function ValueRow({
   ...containerProps
 }: ValueRowProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(error ? `${label}, ${error}` : null);
   return (
     <RowContainer aria-label={[label, value, error].filter(Boolean).join(', ')} {...containerProps}>
       <View style={styles.content}>

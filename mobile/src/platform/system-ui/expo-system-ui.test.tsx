@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance, BackHandler, I18nManager } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler, I18nManager } from 'react-native';
 
 import { createExpoSystemUi } from './expo-system-ui';
 
@@ -80,3 +80,28 @@ it('consumes a press of the back button that it intercepts', () => {
   expect(pressBackButton()).toBe(true);
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+it('queues an announcement behind the current speech', () => {
+  createExpoSystemUi().announce('Entry saved');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Entry saved',
+    { queue: true },
+  );
+});
+
+it.each([
+  { hasScreenReader: false, systemMinimumMs: 0, expected: 8000 },
+  { hasScreenReader: true, systemMinimumMs: 0, expected: 32_000 },
+  { hasScreenReader: false, systemMinimumMs: 60_000, expected: 60_000 },
+])(
+  'adapts a message timeout to the accessibility settings: %j',
+  async ({ hasScreenReader, systemMinimumMs, expected }) => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(hasScreenReader);
+    jest
+      .mocked(AccessibilityInfo.getRecommendedTimeoutMillis)
+      .mockImplementation(async (timeoutMs) => Math.max(timeoutMs, systemMinimumMs));
+
+    expect(await createExpoSystemUi().getMessageTimeoutMs(8000)).toBe(expected);
+  },
+);

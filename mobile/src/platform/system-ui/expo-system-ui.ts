@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance, BackHandler, I18nManager } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler, I18nManager } from 'react-native';
 
 import type { HapticEffect, SystemUi } from './system-ui';
 
@@ -13,6 +13,16 @@ const HAPTIC_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
   impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   selection: () => Haptics.selectionAsync(),
 };
+
+/** A screen reader needs several gestures to reach the button of a message. */
+const SCREEN_READER_TIMEOUT_FACTOR = 4;
+
+async function getMessageTimeoutMs(defaultTimeoutMs: number): Promise<number> {
+  const hasScreenReader = await AccessibilityInfo.isScreenReaderEnabled();
+  return AccessibilityInfo.getRecommendedTimeoutMillis(
+    hasScreenReader ? defaultTimeoutMs * SCREEN_READER_TIMEOUT_FACTOR : defaultTimeoutMs,
+  );
+}
 
 /** Haptics and the window colour are cosmetic, and some devices reject them. */
 function ignoreRejection(promise: Promise<unknown>): void {
@@ -24,6 +34,9 @@ export function createExpoSystemUi(): SystemUi {
   ignoreRejection(SplashScreen.preventAutoHideAsync());
 
   return {
+    announce: (message) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+    getMessageTimeoutMs,
     hideSplashScreen: () => SplashScreen.hide(),
     interceptBackButton: (listener) => {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

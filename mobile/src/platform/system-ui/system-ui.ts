@@ -4,6 +4,10 @@ export type HapticEffect = 'success' | 'error' | 'impact' | 'selection';
 export type LayoutDirection = 'ltr' | 'rtl';
 
 export interface SystemUi {
+  /** Has a running screen reader speak `message`. */
+  announce: (message: string) => void;
+  /** Returns how long a transient message stays, given the user's accessibility settings. */
+  getMessageTimeoutMs: (defaultTimeoutMs: number) => Promise<number>;
   hideSplashScreen: () => void;
   /** Calls `listener` in place of Android's back navigation. Returns the unsubscribe function. */
   interceptBackButton: (listener: () => void) => () => void;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -40,13 +40,13 @@ export function MonthCalendar({
 }: MonthCalendarProps): ReactElement {
   const formatter = useFormatter();
   const { colors, colorScheme, layoutDirection } = useTheme();
-  const { firstWeekday } = useServices().deviceLocale;
+  const { deviceLocale, systemUi } = useServices();
   const month = getIsoMonth(selectedDate);
   const currentMonth = getIsoMonth(today);
 
   function changeMonth(newMonth: IsoMonth): void {
     onSelectDate(newMonth === currentMonth ? today : getMonthRange(newMonth).startDate);
-    AccessibilityInfo.announceForAccessibility(formatter.formatMonth(newMonth, 'withYear'));
+    systemUi.announce(formatter.formatMonth(newMonth, 'withYear'));
   }
 
   const swipeGesture = Gesture.Pan()
@@ -75,7 +75,7 @@ export function MonthCalendar({
             // The library caches its styles, and announces a month change in English.
             key={`${colorScheme}-${month}`}
             current={selectedDate}
-            firstDay={firstWeekday}
+            firstDay={deviceLocale.firstWeekday}
             hideExtraDays
             customHeader={WeekdayRow}
             dayComponent={CalendarDay}
