@@ -8,6 +8,8 @@ export const RECORD_LIMITS = {
   titleLength: 60,
   noteLength: 200,
   odometerKm: 10_000_000,
+  /** Keeps every ratio with a quantity as its divisor finite. */
+  minimumQuantity: 0.001,
   fuelQuantityLitres: 500,
   chargeQuantityKwh: 300,
   amount: 1_000_000_000_000,
@@ -66,7 +68,7 @@ const entrySchema = z
     evOdometer: distanceKmSchema.nullable(),
     fuelTypeId: idSchema,
     /** Litres for `fuel`, kWh for `charge`. */
-    quantity: z.number().positive().nullable(),
+    quantity: z.number().min(RECORD_LIMITS.minimumQuantity).nullable(),
     unitPrice: amountSchema.nullable(),
     totalCost: amountSchema,
     full: z.boolean(),

@@ -95,6 +95,35 @@ describe('Drivvo', () => {
     ]);
   });
 
+  it.each([
+    [24, '##Expense', 'Motorista,Motivo,Pagamento,Observação', 'Ana,Trabalho,Pix,Anual', 'Seguro'],
+    [24, '##Service', 'Motorista,Pagamento,Observação', 'Ana,Pix,Anual', 'Seguro'],
+    [
+      29,
+      '##Expense',
+      'Motorista,Motivo,Pagamento,Observação,Título,Desconto,Parcelas,Primeira',
+      'Ana,Trabalho,Pix,Anual,Apólice,0,1,',
+      'Apólice',
+    ],
+    [
+      29,
+      '##Service',
+      'Motorista,Pagamento,Observação,Título,Desconto,Parcelas,Primeira',
+      'Ana,Pix,Anual,Apólice,0,1,',
+      'Apólice',
+    ],
+  ])('reads the %d-column version of %s', (_, marker, lastHeaders, lastCells, title) => {
+    const file = buildDrivvoFile(
+      marker,
+      `Odômetro (km),Data,Valor total,Tipo,Local,${lastHeaders}`,
+      `8100,2026-01-06 10:00:00,350,Seguro,Centro,${lastCells}`,
+    );
+
+    expect(parseText(file).serviceRecords).toMatchObject([
+      { title, cost: 350, note: 'Anual · Centro' },
+    ]);
+  });
+
   it('keeps the notes of a section that a spreadsheet padded and extended', () => {
     const file = buildDrivvoFile(
       '##Service',

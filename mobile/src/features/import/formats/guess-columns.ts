@@ -7,12 +7,13 @@ const DERIVED_HEADER =
 
 /** A column goes to the first field that matches it, so specific names come before general ones. */
 const HEADER_PATTERNS: [SourceField, RegExp][] = [
-  ['date', /date|datum|^data|fecha|^dato|tarih|дата|日期|日付/],
+  ['date', /date|datum|^data|fecha|^dato|tarih|tanggal|дата|日期|日付/],
   ['date', /^day|when|timestamp/],
   ['time', /^time\b(?! zone)|zeit\b|heure|^h?ora\b|время/],
   ['evOdometer', /(\bev|electric|battery).*(odo|mileage)/],
+  ['odometer', /\bend\b.*(odo|mileage)|(odo|mileage).*\bend\b/],
   ['odometer', /odo|mileage|reading|km.?stand|kilomet|quilomet|chilomet|compteur|przebieg|пробег/],
-  ['odometer', /^(total )?(km|mi|miles)$/],
+  ['odometer', /^(km|mi|miles)$|^total (km|mi|miles|distance)\b/],
   ['currency', /currency|wahrung|devise|moneda|moeda|valuta|валюта/],
   ['unitPrice', /unit.?(price|cost)|unitai?r|literpreis|\brate|^pp[gl]$|цена/],
   ['unitPrice', /(\/|\b(per|pro|par|por|al?|au) )\s*(l\b|lit|(us |uk )?gal|kwh|unit)/],
@@ -22,6 +23,7 @@ const HEADER_PATTERNS: [SourceField, RegExp][] = [
   ['full', /full|filled|voll|plein|lleno|pieno|cheio|полн/],
   ['quantity', /quanti|qty|volum|lit(er|r)|gal(lons?)?\b|\bl\b|menge|cantidad|литр|объем/],
   ['chargeQuantity', /kwh|energy$/],
+  ['totalCost', /\binc\w*\.? (vat|tax)|gross|brutto|\bttc\b/],
   ['totalCost', /total|gesamt|сумма/],
   ['totalCost', /cost|paid|spent|betrag|kosten|montant|cout|import[eo]|custo|koszt|стоимость/],
   ['totalCost', /amount|price|preis|prix|pre[cz]+i?o/],

@@ -25,6 +25,10 @@ describe('guessColumns', () => {
       { date: 0, vehicle: 1, chargeQuantity: 2, totalCost: 3, note: 4 },
     ],
     ['Time zone,Time,Date', { time: 1, date: 2 }],
+    ['Total Exc. VAT,VAT,Total Inc. VAT', { totalCost: 2 }],
+    ['Start odometer,End odometer', { odometer: 1 }],
+    ['Total distance,Amount paid', { odometer: 0, totalCost: 1 }],
+    ['Tanggal,Liter', { date: 0, quantity: 1 }],
   ])('maps %s', (header, expected) => {
     expect(guessColumns(header.split(','))).toEqual(expected);
   });
@@ -100,5 +104,26 @@ describe('an unknown table', () => {
 
   it('takes the currency from the header of the total', () => {
     expect(parseText('Date,Total (SEK)\n2026-01-05,700').entries[0].currency).toBe('SEK');
+  });
+});
+
+describe('the amounts of an unknown table', () => {
+  it.each(['Pence per litre', 'Price (c/L)'])('reads %s as hundredths', (priceHeader) => {
+    const { entries } = parseText(`Date,Litres,${priceHeader}\n2026-01-05,40,145.9`);
+
+    expect(entries).toMatchObject([{ unitPrice: 1.459, totalCost: 58.36 }]);
+  });
+
+  it.each([' $ -   ', '- €'])('reads the accounting format "%s" as a total of 0', (total) => {
+    expect(parseText(`Date,Odometer,kWh,Total\n2026-01-05,900,40,${total}`)).toMatchObject({
+      entries: [{ totalCost: 0 }],
+      rowErrors: [],
+    });
+  });
+
+  it('skips a quantity too small to divide by', () => {
+    const { rowErrors } = parseText('Date,Odometer,Litres,Total\n2026-01-05,900,1e-99,0');
+
+    expect(rowErrors).toMatchObject([{ rowNumber: 2, reason: 'numberOutOfRange' }]);
   });
 });

@@ -9,6 +9,9 @@ import { parseCode, splitNumberText } from '../values/number-text';
 import { findDistanceUnits, findQuantityUnits } from '../values/unit-text';
 import { guessColumns } from './guess-columns';
 
+/** British, Irish, Canadian and Australian pumps show the price in hundredths: 145.9 for £1.459. */
+const CENTS_HEADER = /\b(pence|cents?|cpl)\b|\b(p|ct?)\s*\/\s*(l|kwh)/i;
+
 function isDate(cell: string): boolean {
   return splitDateText(cell) !== null;
 }
@@ -80,6 +83,7 @@ export function readTableFile(
   const columnsQuestion = createColumnsQuestion(header, rows);
   const columns = chosenColumns ?? columnsQuestion.guess;
   const { odometer, quantity = '', unitPrice = '', totalCost = '' } = pickCells(header, columns);
+  const isPriceInCents = CENTS_HEADER.test(unitPrice);
 
   return {
     format: 'table',
@@ -88,7 +92,7 @@ export function readTableFile(
         header,
         rows,
         requiredCellCount: 0,
-        readRow: (row) => [readRecord(pickCells(row, columns))],
+        readRow: (row) => [{ ...readRecord(pickCells(row, columns)), isPriceInCents }],
       },
     ],
     distanceUnits: findDistanceUnits(odometer),

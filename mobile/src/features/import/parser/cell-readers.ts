@@ -30,12 +30,18 @@ export function reportError(context: RowContext, reason: RowReason, cell?: strin
   return null;
 }
 
+/** A spreadsheet's accounting format writes 0 as a dash beside the currency: `$ -`. */
+function isAccountingZero(cell: string): boolean {
+  return /^\D*-\D*$/.test(cell) && findCurrency(cell.replace('-', ' ')) !== null;
+}
+
 export function readNumber(
   context: RowContext,
   cell = '',
   maximum: number = RECORD_LIMITS.amount,
 ): number | null {
   if (EMPTY_CELL.test(cell)) return null;
+  if (isAccountingZero(cell)) return 0;
   const text = splitNumberText(cell);
   const value = text && parseNumberText(text, context.conventions.decimalMark);
   if (value === null) return reportError(context, 'invalidNumber', cell);

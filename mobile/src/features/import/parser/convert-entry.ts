@@ -1,4 +1,5 @@
 import { getMaximumQuantity, RECORD_LIMITS } from '@tankwatt/contract';
+import Big from 'big.js';
 
 import { resolveAmounts, type Amounts } from '../../../domain/entries/entry-amounts';
 import { LITRES_PER_UK_GALLON, toStoredQuantity } from '../../../domain/units';
@@ -30,11 +31,16 @@ function readQuantityUnit(context: RowContext, record: SourceRecord): FileQuanti
   return units.includes(quantityUnit) ? quantityUnit : (units[0] ?? null);
 }
 
+function readUnitPrice(context: RowContext, record: SourceRecord): number | null {
+  const unitPrice = readNumber(context, record.unitPrice);
+  return unitPrice && record.isPriceInCents ? new Big(unitPrice).div(100).toNumber() : unitPrice;
+}
+
 /** Derives the one amount that is missing. Other apps write 0 for an unknown quantity or price. */
 function readFileAmounts(context: RowContext, record: SourceRecord): Amounts {
   const recordedAmounts = {
     quantity: readNumber(context, record.quantity) || null,
-    unitPrice: readNumber(context, record.unitPrice) || null,
+    unitPrice: readUnitPrice(context, record) || null,
     totalCost: readNumber(context, record.totalCost),
   };
   const currency = context.options.currency ?? NO_CURRENCY;
@@ -62,7 +68,10 @@ function readStoredAmounts(context: RowContext, record: SourceRecord): StoredAmo
   const kind = unit === 'kWh' ? 'charge' : 'fuel';
   const unitSize = unit === 'galUK' ? LITRES_PER_UK_GALLON : toStoredQuantity(1, unit);
   const quantity = amounts.quantity ? amounts.quantity * unitSize : null;
-  if (quantity !== null && quantity > getMaximumQuantity(kind)) {
+  if (
+    quantity !== null &&
+    (quantity < RECORD_LIMITS.minimumQuantity || quantity > getMaximumQuantity(kind))
+  ) {
     reportError(context, 'numberOutOfRange', record.quantity || String(amounts.quantity));
   }
   const unitPrice = amounts.unitPrice === null ? null : amounts.unitPrice / unitSize;

@@ -38,6 +38,8 @@ export interface SourceRecord extends Omit<Cells, 'chargeQuantity'> {
   type: 'entry' | 'service';
   /** The distance since the previous fill-up. A longer odometer step means that one was missed. */
   trip?: string;
+  /** True when `unitPrice` is in hundredths of the currency. */
+  isPriceInCents?: boolean;
   /** An error that only the format can detect. */
   errorReason?: RowReason;
 }

@@ -18,6 +18,8 @@ describe('a date in a cell', () => {
     '31 Jan 2024',
     '31-JAN-24',
     'Wednesday, January 31, 2024',
+    'mié 31/01/2024',
+    'Mi 31.01.24',
     '45322',
   ])('reads %s as the start of 31 January 2024', (cell) => {
     expect(parseCell(cell)).toBe('2024-01-31T00:00:00Z');
@@ -30,10 +32,29 @@ describe('a date in a cell', () => {
     ['31/01/2024 12:05 a.m.', '2024-01-31T00:05:00Z'],
     ['2024-01-31T18:05:09-07:00', '2024-01-31T18:05:09-07:00'],
     ['2024-01-31 18:05:09 UTC+05:45', '2024-01-31T18:05:09+05:45'],
+    ['31.1.2024 18.05', '2024-01-31T18:05:00Z'],
+    ['2024. 1. 31. 오후 6:05:09', '2024-01-31T18:05:09Z'],
+    ['2024/1/31 上午 12:05', '2024-01-31T00:05:00Z'],
     ['45322,75', '2024-01-31T18:00:00Z'],
     ['45322 18:05', '2024-01-31T18:05:00Z'],
   ])('reads the time of %s', (cell, expected) => {
     expect(parseCell(cell)).toBe(expected);
+  });
+
+  it.each([
+    ['15-déc.-24', '2024-12-15'],
+    ['15. März 2024', '2024-03-15'],
+    ['15. marraskuuta 2024', '2024-11-15'],
+    ['martes, 15 de octubre de 2024', '2024-10-15'],
+    ['mar 15/10/2024', '2024-10-15'],
+    ['15 мая 2024 г.', '2024-05-15'],
+    ['15 Sept 2024', '2024-09-15'],
+  ])('reads the month of %s', (cell, expected) => {
+    expect(parseCell(cell)).toBe(`${expected}T00:00:00Z`);
+  });
+
+  it('rejects a name that is a different month in two languages', () => {
+    expect(parseCell('15 listopada 2024')).toBeNull();
   });
 
   it.each([
@@ -52,6 +73,7 @@ describe('a date in a cell', () => {
     '1/2/3',
     '1899-12-30',
     'January 2024',
+    '5 Jan 11 12',
     'Total',
   ])('rejects %s', (cell) => {
     expect(parseCell(cell)).toBeNull();

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { toRecordedDateTime, type IsoDate } from '../../../domain/dates';
 import type { DateOrder } from '../parser/import-types';
+import { findMonthNumber } from './month-names';
 import { normalizeCell } from './number-text';
 
 interface DateText {
@@ -23,12 +24,13 @@ const MINIMUM_YEAR = 1950;
 const MAXIMUM_YEAR = 2099;
 /** A two-digit year from this one on belongs to the 20th century. */
 const CENTURY_PIVOT = 70;
-const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const UNIX_EPOCH_SERIAL = 25_569;
 const SECONDS_PER_DAY = 86_400;
 
 /** A spreadsheet's day count, for the years 1982 to 2064. */
 const SERIAL_DATE = /^[345]\d{4}([.,]\d+)?$/;
+/** A word between its numbers would be a month, and one of the numbers something else. */
+const NUMERIC_DATE = /^\D*\d+\D{1,3}\d+\D{1,3}\d+\D*$/;
 const TIME_SUFFIX =
   /[t\s](\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(z|utc|gmt)?(?:([+-][01]\d):?([0-5]\d))?$/;
 
@@ -42,20 +44,29 @@ function convertSerialDate(serialText: string): string {
   return new Date(Math.round(dayCount * SECONDS_PER_DAY) * 1000).toISOString().slice(0, 19);
 }
 
+/** Rewrites the Nordic `31.1.2024 18.05` and the East Asian `下午 6:05` for `TIME_SUFFIX`. */
+function normalizeTime(text: string): string {
+  return text
+    .replace(/(\d{4}\S*\s)(\d{1,2}(?:\.\d\d){1,2})$/, (_, date: string, time: string) => {
+      return date + time.replaceAll('.', ':');
+    })
+    .replace(/(?:上午|午前|오전)\s*([\d:]+)$/, ' $1 am')
+    .replace(/(?:下午|午後|오후)\s*([\d:]+)$/, ' $1 pm');
+}
+
 function splitCalendarDate(text: string): Pick<DateText, 'parts' | 'orders'> | null {
   const separatedText = SERIAL_DATE.test(text)
     ? convertSerialDate(text).slice(0, 10)
     : text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
   const numbers: string[] = separatedText.match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;
-  const words: string[] = separatedText.match(/[a-z]{3,}/g) ?? [];
-  const monthIndex = MONTH_NAMES.findIndex((name) => words.at(-1)?.startsWith(name));
 
-  if (monthIndex !== -1 && numbers.length === 2) {
-    const parts = [first, String(monthIndex + 1), second];
+  const monthNumber = numbers.length === 2 ? findMonthNumber(text) : null;
+  if (monthNumber !== null) {
+    const parts = [first, String(monthNumber), second];
     return { parts, orders: [first.length === 4 ? 'ymd' : 'dmy'] };
   }
-  if (monthIndex !== -1 || numbers.length !== 3 || text.includes(':')) return null;
+  if (!NUMERIC_DATE.test(separatedText) || text.includes(':')) return null;
   if (first.length === 4) return { parts: numbers, orders: ['ymd'] };
   const allowsYearFirst = first.length === 2 && third.length <= 2;
   return { parts: numbers, orders: allowsYearFirst ? DATE_ORDERS : ['dmy', 'mdy'] };
@@ -66,7 +77,9 @@ export function splitDateText(cell: string): DateText | null {
   if (cell.length > MAXIMUM_CELL_LENGTH) return null;
   const normalizedCell = normalizeCell(cell).trim();
   const text = (
-    SERIAL_DATE.test(normalizedCell) ? convertSerialDate(normalizedCell) : normalizedCell
+    SERIAL_DATE.test(normalizedCell)
+      ? convertSerialDate(normalizedCell)
+      : normalizeTime(normalizedCell)
   ).toLowerCase();
 
   const timeMatch = TIME_SUFFIX.exec(text);

@@ -35,7 +35,7 @@ export function splitNumberText(cell = ''): NumberText | null {
   if (match === null) return null;
 
   const [, prefix = '', digits = '', exponent = '0', suffix = ''] = match;
-  const affix = `${prefix} ${suffix}`.replace(/[-−+()]/g, '').trim();
+  const affix = `${prefix} ${suffix}`.replace(/[-−–+()]/g, '').trim();
   if (affix !== '' && !hasUnit(affix) && findCurrency(affix) === null) return null;
   const isNegative = /[-−(]/.test(prefix) || suffix.startsWith('-');
   return { digits, exponent: Number(exponent), isNegative, affix };
