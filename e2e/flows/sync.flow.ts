@@ -19,7 +19,7 @@ test('check 11: a vehicle added on one device appears on another', async ({
 
   await test.step('device A creates an account with the mailed code', async () => {
     await openApp(scenario);
-    await deviceA.getByText('Sign in to sync across devices').click();
+    await deviceA.getByText('Sign in to sync').click();
     await clickButton(deviceA, 'Create account');
     await submitCredentials(deviceA, EMAIL, 'Create account');
     await expect(deviceA.getByText('Check your email')).toBeVisible();
@@ -41,7 +41,7 @@ test('check 11: a vehicle added on one device appears on another', async ({
 
   await test.step('device B signs in and receives it', async () => {
     const deviceB = await openSecondDevice(scenario);
-    await deviceB.getByText('Sign in to sync across devices').click();
+    await deviceB.getByText('Sign in to sync').click();
     await clickButton(deviceB, 'Sign in');
     await submitCredentials(deviceB, EMAIL);
     await clickButton(deviceB, 'Sync now');

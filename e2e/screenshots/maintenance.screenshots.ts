@@ -78,7 +78,7 @@ test('new reminder', async ({ openApp, page, capture }) => {
   await capture('maintenance/reminder-repeat-sheet');
 
   await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: /^Notice/ }).click();
+  await page.getByRole('button', { name: /^Advance notice/ }).click();
   await capture('maintenance/reminder-notice-sheet');
 });
 

@@ -18,6 +18,6 @@ test('onboarding', async ({ openApp, capture, page }) => {
 
 test('onboarding with existing data', async ({ openApp, capture, page }) => {
   await openApp({ isOnboarded: false });
-  await page.getByRole('button', { name: 'I already have a history' }).click();
+  await page.getByRole('button', { name: 'I already have records' }).click();
   await capture('onboarding/existing-data');
 });

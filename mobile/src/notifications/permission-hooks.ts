@@ -33,7 +33,7 @@ export function useRequestNotificationPermissionMutation(): UseMutationResult<vo
     mutationFn: async () => {
       const { granted, canAskAgain } = await notifier.permission.get();
       if (granted || !canAskAgain) return;
-      await notifier.registerChannel(t('maintenance.reminders'));
+      await notifier.registerChannel(t('common.reminders'));
       await notifier.permission.request();
     },
     onError: (error) => crashReporter.reportError(error),

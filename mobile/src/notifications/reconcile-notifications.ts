@@ -33,7 +33,7 @@ export async function reconcileNotifications(
   { reschedulesAll }: ReconcileOptions = { reschedulesAll: false },
 ): Promise<void> {
   const { database, clock, notifier, t } = context;
-  if (reschedulesAll) await notifier.registerChannel(t('maintenance.reminders'));
+  if (reschedulesAll) await notifier.registerChannel(t('common.reminders'));
   const permission = await notifier.permission.get();
   const pendingIds = new Set(await notifier.listPendingIds());
   const now = clock.now();

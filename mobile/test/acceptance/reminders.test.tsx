@@ -32,7 +32,7 @@ it.each([
     await user.paste(screen.getByLabelText('Title'), 'Inspection');
     await user.press(screen.getByRole('button', { name: /^Due date/ }));
     await pickDate('2027-03-23');
-    await user.press(screen.getByRole('button', { name: 'Notice, 3 days' }));
+    await user.press(screen.getByRole('button', { name: 'Advance notice, 3 days' }));
     await user.press(await screen.findByRole('radio', { name: '0 days' }));
     await user.press(screen.getByRole('button', { name: 'Done' }));
     await user.press(await screen.findByRole('button', { name: 'Save reminder' }));

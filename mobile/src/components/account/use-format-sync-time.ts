@@ -11,8 +11,8 @@ export function useFormatSyncTime(): (time: Date) => string {
   const today = useToday();
 
   return (time) =>
-    t('account.lastSyncTime', {
-      date: formatter.formatRelativeDate(toIsoDate(time), today),
-      time: formatter.formatTime(time),
+    t('common.pair', {
+      first: formatter.formatRelativeDate(toIsoDate(time), today),
+      second: formatter.formatTime(time),
     });
 }

@@ -43,14 +43,14 @@ export function EntryRow({
   const subtitle =
     entry.quantity === null
       ? date
-      : t('entries.dateAndQuantity', {
-          date,
-          quantity: formatter.formatQuantity(entry.quantity, entry.kind),
+      : t('common.pair', {
+          first: date,
+          second: formatter.formatQuantity(entry.quantity, entry.kind),
         });
   const cost = isFreeCharge(entry) ? t('entries.free') : formatter.formatMoney(entry.totalCost);
   const partialLabel = entry.full ? undefined : t('entries.partial');
   const caption = consumption === null ? partialLabel : formatConsumption(consumption, entry.kind);
-  const details = [vehicleName, entry.note].filter(Boolean).join(' · ');
+  const details = [vehicleName, entry.note].filter(Boolean).join(', ');
   const warning = hasOdometerConflict ? t('entries.error.odometerOutOfOrder') : null;
 
   return (

@@ -13,7 +13,7 @@ export function CurrencyRow(): ReactElement {
   const symbol = useFormatter().getCurrencySymbol();
   return (
     <ValueRow
-      label={t('settings.currency')}
+      label={t('common.currency')}
       value={`${getCurrencyName(currency, language)} (${symbol})`}
       onPress={() => router.navigate('/settings/currency')}
     />

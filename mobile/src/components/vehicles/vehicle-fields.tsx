@@ -62,7 +62,7 @@ export function VehicleFields({
         onSubmitEditing={() => setFocus('startOdometer')}
       />
       <VehicleKindPicker value={kind} lockedKind={lockedKind} onChange={selectKind} />
-      <Captioned caption={isReev ? t('vehicles.evOdometerHint') : odometerHint}>
+      <Captioned caption={isReev ? t('common.reevOdometersHint') : odometerHint}>
         <Columns>
           <FormNumberField
             control={control}

@@ -24,10 +24,10 @@ export function BackupContents({ backup }: { backup: Backup }): ReactElement {
   const stats = [
     { label: t('common.vehicles'), value: formatNumber(countLiveRecords(records.vehicle)) },
     {
-      label: t('report.service'),
+      label: t('common.service'),
       value: formatNumber(countLiveRecords(records.serviceRecord)),
     },
-    { label: t('backup.reminders'), value: formatNumber(countLiveRecords(scheduledReminders)) },
+    { label: t('common.reminders'), value: formatNumber(countLiveRecords(scheduledReminders)) },
   ];
 
   return (

@@ -29,7 +29,7 @@ export function BackupOverview({ deviceState }: { deviceState: DeviceState }): R
           label={t('backup.lastBackup')}
           value={
             lastBackupAt === null
-              ? t('backup.never')
+              ? t('common.never')
               : formatDate(toIsoDate(new Date(lastBackupAt)), 'long')
           }
         />

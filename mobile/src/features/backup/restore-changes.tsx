@@ -42,13 +42,13 @@ export function RestoreChanges({ preview }: { preview: RestorePreview }): ReactE
               />
             }
             title={t(`backup.action.${action}`)}
-            subtitle={t('export.recordCount', { count: preview.actionCounts[action] })}
+            subtitle={t('common.recordCount', { count: preview.actionCounts[action] })}
           />
         ))}
         {preview.changesSettings && (
           <ListRow
             leading={<IconTile icon={Settings} colorRole="neutral" />}
-            title={t('backup.settings')}
+            title={t('settings.title')}
             subtitle={t('backup.settingsReplaced')}
           />
         )}

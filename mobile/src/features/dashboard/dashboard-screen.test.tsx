@@ -129,8 +129,8 @@ describe('the states of the Dashboard', () => {
     await renderApp({ vehicles: [], services: { apiUrl: 'https://api.tankwatt.invalid' } });
 
     expect(await screen.findByText('Add your first vehicle')).toBeOnTheScreen();
-    expect(screen.getByText('Bring your history from another app')).toBeOnTheScreen();
-    expect(screen.getByText('Sign in to restore your data')).toBeOnTheScreen();
+    expect(screen.getByText('Import from another app')).toBeOnTheScreen();
+    expect(screen.getByText('Sign in to your account')).toBeOnTheScreen();
   });
 
   it('loads the figures on Retry after a failed read', async () => {

@@ -79,7 +79,7 @@ function HeaderActions({ vehicles, selectedVehicleId }: HeaderActionsProps): Rea
       />
       <IconButton
         icon={CalendarDays}
-        accessibilityLabel={t('dashboard.openMaintenance')}
+        accessibilityLabel={t('maintenance.title')}
         edge="end"
         onPress={() => router.navigate('/maintenance')}
       />
@@ -97,7 +97,7 @@ function NoVehicleState(): ReactElement {
         <ImportLink />
         {hasServer && (
           <TextButton
-            label={t('dashboard.signIn')}
+            label={t('common.signInToAccount')}
             onPress={() => router.navigate('/account/sign-in')}
           />
         )}

@@ -7,6 +7,6 @@ import { TextButton } from '../../components/ui/text-button';
 export function ImportLink(): ReactElement {
   const { t } = useTranslation();
   return (
-    <TextButton label={t('dashboard.importHistory')} onPress={() => router.navigate('/import')} />
+    <TextButton label={t('common.importFromApp')} onPress={() => router.navigate('/import')} />
   );
 }

@@ -32,9 +32,9 @@ export function DateRow(): ReactElement {
     <>
       <ValueRow
         label={t('common.date')}
-        value={t('entries.dateAndTime', {
-          date: formatRelativeDate(getRecordedDate(dateTime), today),
-          time: formatRecordedTime(dateTime),
+        value={t('common.pair', {
+          first: formatRelativeDate(getRecordedDate(dateTime), today),
+          second: formatRecordedTime(dateTime),
         })}
         error={fieldState.error?.message}
         onPress={() => setIsPickerOpen(true)}

@@ -77,7 +77,7 @@ describe('an unusable range', () => {
 
     await user.press(screen.getByRole('radio', { name: 'Last month' }));
 
-    expect(await screen.findByText('No entries in this range')).toBeOnTheScreen();
+    expect(await screen.findByText('No entries in this period')).toBeOnTheScreen();
     expect(getShareButton()).toBeDisabled();
   });
 

@@ -44,7 +44,7 @@ export function ReportSummarySection({ summaryQuery }: ReportSummarySectionProps
       <Banner
         colorRole="warning"
         icon={CalendarSearch}
-        title={t('export.emptyTitle')}
+        title={t('common.noEntriesInPeriod')}
         message={t('export.emptyMessage')}
       />
     );
@@ -79,8 +79,8 @@ function SummaryRows({ summary }: { summary: ReportSummary }): ReactElement {
       {summary.serviceRecords.length > 0 && (
         <ListRow
           leading={<IconTile icon={Wrench} colorRole="service" />}
-          title={t('report.service')}
-          subtitle={t('export.recordCount', { count: summary.serviceRecords.length })}
+          title={t('common.service')}
+          subtitle={t('common.recordCount', { count: summary.serviceRecords.length })}
           value={formatMoney(summary.serviceTotal)}
         />
       )}

@@ -62,7 +62,7 @@ export function HistoryList({ filters, vehicles, onClearFilters }: HistoryListPr
     return (
       <EmptyState
         illustration="search"
-        title={t('history.noMatchesTitle')}
+        title={t('common.noMatches')}
         message={t('history.noMatchesMessage')}
       >
         <Button variant="secondary" label={t('history.clearFilters')} onPress={onClearFilters} />

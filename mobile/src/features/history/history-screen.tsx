@@ -63,7 +63,7 @@ function SearchableHistory({ options }: { options: HistoryFilterOptions }): Reac
         <IconButton
           icon={Share}
           edge="end"
-          accessibilityLabel={t('history.export')}
+          accessibilityLabel={t('common.exportReport')}
           onPress={openExport}
         />
       }

@@ -34,8 +34,8 @@ export function MoreScreen(): ReactElement {
       <Section title={t('more.app')}>
         <RowGroup>
           <DestinationRow href="/settings" icon={Settings} title={t('settings.title')} />
-          <DestinationRow href="/feedback" icon={MessageSquare} title={t('more.feedback')} />
-          <DestinationRow href="/about" icon={Info} title={t('more.about')} />
+          <DestinationRow href="/feedback" icon={MessageSquare} title={t('feedback.send')} />
+          <DestinationRow href="/about" icon={Info} title={t('about.title')} />
         </RowGroup>
       </Section>
     </TabScreen>
@@ -84,12 +84,12 @@ function DataSection(): ReactElement {
   return (
     <Section title={t('more.data')}>
       <RowGroup>
-        <DestinationRow href="/export" icon={Share} title={t('more.export')} />
-        <DestinationRow href="/import" icon={Import} title={t('more.import')} />
+        <DestinationRow href="/export" icon={Share} title={t('common.exportReport')} />
+        <DestinationRow href="/import" icon={Import} title={t('common.importFromApp')} />
         <DestinationRow
           href="/backup"
           icon={DatabaseBackup}
-          title={t('more.backup')}
+          title={t('backup.title')}
           subtitle={lastBackupText}
         />
       </RowGroup>

@@ -12,9 +12,9 @@ import { Sheet } from '../../components/ui/sheet';
 import { TextButton } from '../../components/ui/text-button';
 
 const DATA_SOURCES = [
-  { href: '/account/sign-in', icon: Cloud, titleKey: 'onboarding.signIn' },
+  { href: '/account/sign-in', icon: Cloud, titleKey: 'common.signInToAccount' },
   { href: '/backup', icon: DatabaseBackup, titleKey: 'onboarding.restore' },
-  { href: '/import', icon: Import, titleKey: 'more.import' },
+  { href: '/import', icon: Import, titleKey: 'common.importFromApp' },
 ] as const;
 
 /** Offers sign-in, restore and import to a driver who has a history elsewhere. */
@@ -25,11 +25,7 @@ export function ExistingDataButton(): ReactElement {
   return (
     <>
       <TextButton label={t('onboarding.existingData')} onPress={() => setIsOpen(true)} />
-      <Sheet
-        isOpen={isOpen}
-        title={t('onboarding.existingDataTitle')}
-        onClose={() => setIsOpen(false)}
-      >
+      <Sheet isOpen={isOpen} title={t('common.bringHistory')} onClose={() => setIsOpen(false)}>
         <RowGroup dividerInset="tile">
           {DATA_SOURCES.map(({ href, icon, titleKey }) => (
             <ListRow

@@ -39,7 +39,7 @@ it('stores both start readings of a range extender', async () => {
 it('offers sign-in, restore and import', async () => {
   const { user } = await renderApp({ isOnboarded: false });
 
-  await user.press(await screen.findByRole('button', { name: 'I already have a history' }));
+  await user.press(await screen.findByRole('button', { name: 'I already have records' }));
 
   expect(await screen.findByText('Sign in to your account')).toBeOnTheScreen();
   expect(screen.getByText('Restore a backup')).toBeOnTheScreen();

@@ -43,7 +43,7 @@ export function CurrencyScreen(): ReactElement {
 
   return (
     <SearchableOptionsScreen
-      title={t('settings.currency')}
+      title={t('common.currency')}
       searchPlaceholder={t('settings.searchCurrencies')}
       notice={
         isOnboarded && (

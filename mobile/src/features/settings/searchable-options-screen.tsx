@@ -70,7 +70,7 @@ export function SearchableOptionsScreen({
         ListEmptyComponent={
           <EmptyState
             illustration="search"
-            title={t('settings.noMatchTitle')}
+            title={t('common.noMatches')}
             message={t('settings.noMatchMessage')}
           />
         }

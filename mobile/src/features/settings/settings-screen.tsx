@@ -24,11 +24,11 @@ export function SettingsScreen(): ReactElement {
       <RowGroup>
         <LanguageRow />
         <ValueRow
-          label={t('settings.account')}
+          label={t('account.title')}
           value={email === null ? t('settings.signedOut') : t('settings.signedIn')}
           onPress={() => router.navigate('/account')}
         />
-        <ValueRow label={t('more.feedback')} onPress={() => router.navigate('/feedback')} />
+        <ValueRow label={t('feedback.send')} onPress={() => router.navigate('/feedback')} />
       </RowGroup>
       <DeleteAllDataRow />
     </StackScreen>

@@ -19,7 +19,7 @@ export function CostCard({ vehicles, selection }: StatisticsCardProps): ReactEle
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { distanceUnit } = useSettings();
-  const caption = t('statistics.costPer100', { unit: formatter.distanceUnitLabel });
+  const caption = t('common.costPer100', { unit: formatter.distanceUnitLabel });
   const drivenVehicles = vehicles.filter(({ total }) => total.costPer100Km !== null);
 
   if (drivenVehicles.length === 0 || !vehicles.some(({ hasTwoEntries }) => hasTwoEntries)) {

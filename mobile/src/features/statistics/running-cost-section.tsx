@@ -28,8 +28,8 @@ export function RunningCostSection({
   return (
     <Section title={t('statistics.runningCost')}>
       <RowGroup>
-        <ValueRow label={t('statistics.energyCost')} value={formatMoney(energyCost)} />
-        <ValueRow label={t('statistics.serviceCost')} value={formatMoney(serviceCost)} />
+        <ValueRow label={t('common.fuelAndCharging')} value={formatMoney(energyCost)} />
+        <ValueRow label={t('common.service')} value={formatMoney(serviceCost)} />
         <ValueRow label={t('common.total')} value={formatMoney(runningCost)} />
         <ValueRow
           label={t('units.per100Label', { unit: distanceUnitLabel })}

@@ -47,7 +47,7 @@ export function StatisticsContent({ vehicles, monthCount }: StatisticsContentPro
       ) : (
         <EmptyState
           illustration="chart"
-          title={t('statistics.emptyTitle')}
+          title={t('common.noEntriesInPeriod')}
           message={t('statistics.emptyMessage')}
         >
           <Button

@@ -21,7 +21,10 @@ export function ArchivedVehicleRow({ vehicle, entryCount }: ArchivedVehicleRowPr
     <ListRow
       leading={<IconTile icon={Archive} colorRole="neutral" />}
       title={vehicle.name}
-      subtitle={`${t(`vehicles.kind.${vehicle.kind}`)}, ${t('common.entryCount', { count: entryCount })}`}
+      subtitle={t('common.pair', {
+        first: t(`vehicles.kind.${vehicle.kind}`),
+        second: t('common.entryCount', { count: entryCount }),
+      })}
       onPress={() => router.dismissTo({ pathname: '/history', params: { vehicleId: vehicle.id } })}
       action={
         <TextButton

@@ -21,7 +21,7 @@ export function NewVehicleScreen(): ReactElement {
 
   return (
     <FormScreen
-      title={t('vehicles.newTitle')}
+      title={t('common.newVehicle')}
       footer={<AddVehicleButton form={form} isBusy={isSubmitting} onPress={submit} />}
     >
       <VehicleFields form={form} />

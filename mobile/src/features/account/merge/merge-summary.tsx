@@ -24,9 +24,9 @@ export function MergeSummary({
   const accountCurrency = prompt.account.currency ?? phoneCurrency;
 
   function formatCounts(counts: MergePrompt['localCounts']): string {
-    return t('account.merge.counts', {
-      vehicles: t('common.vehicleCount', { count: counts.vehicle }),
-      entries: t('common.entryCount', { count: counts.entry }),
+    return t('common.pair', {
+      first: t('common.vehicleCount', { count: counts.vehicle }),
+      second: t('common.entryCount', { count: counts.entry }),
     });
   }
 

@@ -22,9 +22,7 @@ export function SyncStatusGroup({ overview }: { overview: SyncOverview }): React
       <SyncStatusRow overview={overview} />
       <ValueRow
         label={t('account.lastSync')}
-        value={
-          lastSyncAt === null ? t('account.neverSynced') : formatSyncTime(new Date(lastSyncAt))
-        }
+        value={lastSyncAt === null ? t('common.never') : formatSyncTime(new Date(lastSyncAt))}
       />
       {status === 'syncing' ? (
         <SyncProgressRow />

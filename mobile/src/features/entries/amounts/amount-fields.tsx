@@ -36,7 +36,7 @@ export function AmountFields(): ReactElement {
           <AmountWithUnitField
             name="quantity"
             nextName={isPaid ? 'unitPrice' : null}
-            label={t('entries.quantity')}
+            label={t('common.quantity')}
             unit={getQuantityUnitLabel(kind)}
           />
           {isPaid && (

@@ -38,7 +38,7 @@ export function OdometerField({ chain, nextField, autoFocus }: OdometerFieldProp
     if (lastKm === null) return t('common.optional');
     return readingKm !== null && compareDistances(readingKm, lastKm) > 0
       ? t('entries.sinceLastReading', { distance: formatDistance(readingKm - lastKm) })
-      : t('entries.lastReading', { reading: formatReading(lastKm) });
+      : t('common.lastReading', { reading: formatReading(lastKm) });
   }
 
   return (

@@ -20,7 +20,7 @@ it('shows the distance since the last reading', async () => {
 
   await fillFields({ Odometer: '11312' });
 
-  expect(screen.getByText('912 km since last time')).toBeOnTheScreen();
+  expect(screen.getByText('912 km driven')).toBeOnTheScreen();
 });
 
 it('names the date and reading of a conflicting earlier entry', async () => {

@@ -33,7 +33,7 @@ export function OdometerFields(): ReactElement {
       ))}
       {vehicle.kind === 'reev' && (
         <Text variant="labelSmall" isSecondary>
-          {t('entries.reevReadings')}
+          {t('common.reevOdometersHint')}
         </Text>
       )}
     </View>

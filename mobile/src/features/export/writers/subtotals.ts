@@ -9,7 +9,7 @@ export function listSubtotals(
 ): { label: string; amount: number }[] {
   if (summary.serviceRecords.length === 0) return [];
   return [
-    { label: t('report.fuelAndCharging'), amount: summary.entryTotal },
-    { label: t('report.service'), amount: summary.serviceTotal },
+    { label: t('common.fuelAndCharging'), amount: summary.entryTotal },
+    { label: t('common.service'), amount: summary.serviceTotal },
   ];
 }

@@ -11,21 +11,21 @@ import { SOURCE_FIELDS, type SourceField } from '../parser/source-file';
 
 const FIELD_LABEL_KEYS = {
   date: 'common.date',
-  time: 'import.field.time',
+  time: 'common.time',
   odometer: 'common.odometer',
   evOdometer: 'common.electricOdometer',
-  quantity: 'entries.quantity',
+  quantity: 'common.quantity',
   chargeQuantity: 'import.field.chargeQuantity',
-  unit: 'import.field.unit',
-  unitPrice: 'import.field.unitPrice',
+  unit: 'common.unit',
+  unitPrice: 'common.unitPrice',
   totalCost: 'common.total',
-  currency: 'import.field.currency',
+  currency: 'common.currency',
   fuelType: 'common.fuelType',
   full: 'entries.full.fuel',
   partial: 'import.field.partial',
-  missedPrevious: 'import.field.missedPrevious',
+  missedPrevious: 'common.missedPrevious',
   vehicle: 'common.vehicle',
-  serviceTitle: 'import.defaultName.service',
+  serviceTitle: 'common.service',
   note: 'common.note',
 } as const satisfies Record<SourceField, ParseKeys>;
 

@@ -7,7 +7,7 @@ export type DefaultNames = Record<'vehicle' | 'service' | EnergyKind, string>;
 export function getDefaultNames(t: TFunction): DefaultNames {
   return {
     vehicle: t('import.defaultName.vehicle').slice(0, RECORD_LIMITS.vehicleNameLength),
-    service: t('import.defaultName.service').slice(0, RECORD_LIMITS.titleLength),
+    service: t('common.service').slice(0, RECORD_LIMITS.titleLength),
     liquid: t('entries.kind.fuel').slice(0, RECORD_LIMITS.fuelTypeNameLength),
     electric: 'EV',
   };

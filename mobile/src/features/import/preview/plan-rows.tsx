@@ -40,7 +40,7 @@ export function PlanRows({
     ...plan.storedVehicles.map((vehicle) => createVehicleOption(vehicle, t)),
     {
       value: null,
-      label: t('import.preview.newVehicle'),
+      label: t('common.newVehicle'),
       leading: <IconTile icon={Plus} colorRole="accent" />,
     },
   ];
@@ -62,11 +62,11 @@ export function PlanRows({
       ))}
       <UnitsRow conventions={file.conventions} onAnswer={onAnswer} />
       {quantityTexts.length > 0 && (
-        <ValueRow label={t('entries.quantity')} value={quantityTexts.join(' · ')} />
+        <ValueRow label={t('common.quantity')} value={quantityTexts.join(', ')} />
       )}
       {serviceRecordCount > 0 && (
         <ValueRow
-          label={t('import.preview.serviceRecords')}
+          label={t('common.serviceRecords')}
           value={`${formatNumber(serviceRecordCount)} (${formatMoney(serviceCost)})`}
         />
       )}

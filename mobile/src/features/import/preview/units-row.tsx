@@ -28,7 +28,7 @@ export function UnitsRow({ conventions, onAnswer }: UnitsRowProps): ReactElement
 
   return (
     <>
-      <ValueRow label={label} value={unitNames.join(' · ')} onPress={() => setIsOpen(true)} />
+      <ValueRow label={label} value={unitNames.join(', ')} onPress={() => setIsOpen(true)} />
       <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         {UNIT_QUESTIONS.map((question) => (
           <ConventionPicker

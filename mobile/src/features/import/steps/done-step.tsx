@@ -49,7 +49,7 @@ export function DoneStep({ summary, isUndoing, onUndo }: DoneStepProps): ReactEl
         )}
         {summary.serviceRecordCount > 0 && (
           <ValueRow
-            label={t('import.preview.serviceRecords')}
+            label={t('common.serviceRecords')}
             value={formatNumber(summary.serviceRecordCount)}
           />
         )}

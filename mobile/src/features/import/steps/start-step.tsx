@@ -34,7 +34,7 @@ export function StartStep({ isPicking, onPickFile }: StartStepProps): ReactEleme
     >
       <EmptyState
         illustration="document"
-        title={t('import.start.title')}
+        title={t('common.bringHistory')}
         message={t('import.start.message')}
       />
       <RowGroup dividerInset="tile">

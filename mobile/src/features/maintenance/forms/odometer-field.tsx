@@ -19,7 +19,7 @@ export function OdometerField<Values extends FieldValues, Output>({
   const hint =
     odometerKm === null
       ? undefined
-      : t('maintenance.latestOdometer', { odometer: formatter.formatDistance(odometerKm) });
+      : t('common.lastReading', { reading: formatter.formatDistance(odometerKm) });
 
   return (
     <FormNumberField

@@ -74,7 +74,7 @@ function formatSubtitle(
   if (nextTrigger === null) return vehicle;
   if (nextTrigger.kind === 'date') {
     const date = formatDueDate(nextTrigger.date, context);
-    return t('maintenance.row.vehicleAndDate', { vehicle, date });
+    return t('common.pair', { first: vehicle, second: date });
   }
   const odometer = formatter.formatDistance(nextTrigger.dueOdometerKm);
   return t('maintenance.row.vehicleAndOdometer', { vehicle, odometer });

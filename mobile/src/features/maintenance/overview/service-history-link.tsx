@@ -23,7 +23,7 @@ export function ServiceHistoryLink({ vehicleId, totals }: ServiceHistoryLinkProp
       <RowGroup>
         <ListRow
           leading={<IconTile icon={Wrench} colorRole="service" />}
-          title={t('maintenance.service.recordCount', { count: totals.recordCount })}
+          title={t('common.recordCount', { count: totals.recordCount })}
           value={formatter.formatMoney(totals.totalCost)}
           hasChevron
           onPress={() => router.navigate({ pathname: '/service-records', params: { vehicleId } })}

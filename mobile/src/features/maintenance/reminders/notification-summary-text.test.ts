@@ -12,14 +12,11 @@ const state = {
 const schedule = buildReminder({ mode: 'both', dueDate: '2027-06-01', dueOdometer: 25_000 });
 
 it.each([
-  [{ mode: 'date' }, "You'll hear from us on 29 May at 09:00."],
-  [{ mode: 'odometer' }, "You'll hear from us when you log 24,500 km or more."],
-  [
-    { mode: 'both' },
-    "You'll hear from us on 29 May at 09:00 or at 24,500 km, whichever comes first.",
-  ],
-  [{ dueDate: '2027-03-25' }, "You'll hear from us as soon as you save."],
-  [{ dueOdometer: 20_500 }, "You'll hear from us as soon as you save."],
+  [{ mode: 'date' }, "We'll remind you on 29 May at 09:00."],
+  [{ mode: 'odometer' }, "We'll remind you when you log 24,500 km or more."],
+  [{ mode: 'both' }, "We'll remind you on 29 May at 09:00 or at 24,500 km, whichever comes first."],
+  [{ dueDate: '2027-03-25' }, "We'll remind you as soon as you save."],
+  [{ dueOdometer: 20_500 }, "We'll remind you as soon as you save."],
 ])('summarizes %o as "%s"', (overrides, expected) => {
   expect(formatNotificationSummary({ ...schedule, ...overrides }, state, context)).toBe(expected);
 });
@@ -28,7 +25,7 @@ it('promises no notification for a threshold that has been notified', () => {
   const notifiedState = { ...state, notifiedThresholdKey: 'odometer:24500.000' };
 
   expect(formatNotificationSummary(schedule, notifiedState, context)).toMatch(
-    /^We've already told you/,
+    /^We've already reminded you/,
   );
 });
 
@@ -36,6 +33,6 @@ it('promises no immediate notification while the permission is denied', () => {
   const deniedState = { ...state, odometerKm: 24_600, isPermissionDenied: true };
 
   expect(formatNotificationSummary(schedule, deniedState, context)).toBe(
-    "You'll hear from us as soon as notifications are on.",
+    "We'll remind you as soon as notifications are on.",
   );
 });

@@ -18,7 +18,7 @@ it('defaults to a notice of 500 in the displayed unit', async () => {
   await user.paste(screen.getByLabelText('Due odometer'), '15500');
 
   expect(
-    await screen.findByText("You'll hear from us when you log 15,000 mi or more."),
+    await screen.findByText("We'll remind you when you log 15,000 mi or more."),
   ).toBeOnTheScreen();
 });
 

@@ -55,7 +55,7 @@ export function ServiceHistoryList({
           </Text>
           <HeroFigure
             value={formatter.formatMoney(totals.totalCost)}
-            caption={t('maintenance.service.recordCount', { count: totals.recordCount })}
+            caption={t('common.recordCount', { count: totals.recordCount })}
           />
         </View>
       }

@@ -25,9 +25,7 @@ export function ServiceRecordRow({ record, vehicles }: ServiceRecordRowProps): R
       leading={<IconTile icon={Wrench} colorRole="service" />}
       title={record.title}
       value={record.cost === null ? undefined : formatter.formatMoney(record.cost)}
-      subtitle={
-        vehicle ? t('maintenance.row.vehicleAndDate', { vehicle: vehicle.name, date }) : date
-      }
+      subtitle={vehicle ? t('common.pair', { first: vehicle.name, second: date }) : date}
       valueCaption={
         record.odometer === null ? undefined : formatter.formatDistance(record.odometer)
       }

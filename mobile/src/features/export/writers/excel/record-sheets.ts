@@ -71,7 +71,7 @@ export function addServiceSheet(
   const labels = getColumnLabels(t);
   const columns: SheetColumn<ServiceRecord>[] = [
     { header: labels.date, type: 'date', width: 12, getValue: (record) => new Date(record.date) },
-    { header: t('report.service'), type: 'text', width: 32, getValue: (record) => record.title },
+    { header: t('common.service'), type: 'text', width: 32, getValue: (record) => record.title },
     {
       header: appendUnit(labels.odometer, formatter.distanceUnitLabel),
       type: 'distance',
@@ -86,6 +86,6 @@ export function addServiceSheet(
     },
     { header: labels.note, type: 'text', width: 50, getValue: (record) => record.note || null },
   ];
-  const table = { name: t('report.service'), columns, items: report.serviceRecords };
+  const table = { name: t('common.service'), columns, items: report.serviceRecords };
   return addTableSheet(workbook, table, context);
 }

@@ -62,7 +62,7 @@ function buildPeriodRows(
     buildDistanceRow(t('report.openingOdometer'), figures.openingOdometerKm),
     buildDistanceRow(t('report.closingOdometer'), figures.closingOdometerKm),
     buildDistanceRow(t('common.distance'), figures.distanceKm),
-    buildRow(appendUnit(t('report.costPer100', { unit }), settings.currency), costPer100, 'money'),
+    buildRow(appendUnit(t('common.costPer100', { unit }), settings.currency), costPer100, 'money'),
   ];
 }
 

@@ -32,7 +32,7 @@ export function buildOpeningBlock(report: Report, context: ReportContext): Block
     renderFigure(t('report.closingOdometer'), formatExactDistance(closingOdometerKm, context)),
     renderFigure(t('common.distance'), formatExactDistance(distanceKm, context)),
     renderFigure(
-      t('report.costPer100', { unit: formatter.distanceUnitLabel }),
+      t('common.costPer100', { unit: formatter.distanceUnitLabel }),
       formatter.formatCostPer100(costPer100Km),
     ),
   ];

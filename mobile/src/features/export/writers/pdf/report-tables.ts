@@ -51,7 +51,7 @@ export function buildEntryTable(
   ];
   return buildTableSection(
     {
-      title: t('report.fuelAndCharging'),
+      title: t('common.fuelAndCharging'),
       columns,
       items: report.entries,
       getNote: (entry) => entry.note,
@@ -94,7 +94,7 @@ export function buildServiceTable(report: Report, context: ReportContext): Promi
   const { t, formatter } = context;
   const labels = getColumnLabels(t);
   return buildTableSection({
-    title: t('report.serviceRecords'),
+    title: t('common.serviceRecords'),
     items: report.serviceRecords,
     columns: [
       {
@@ -103,7 +103,7 @@ export function buildServiceTable(report: Report, context: ReportContext): Promi
         width: 62,
         getText: (record) => formatter.formatDate(record.date, 'medium'),
       },
-      { header: t('report.service'), type: 'text', width: 220, getText: (record) => record.title },
+      { header: t('common.service'), type: 'text', width: 220, getText: (record) => record.title },
       {
         header: labels.odometer,
         type: 'number',
