@@ -52,6 +52,7 @@ export function validateEntryChanges(
       vehicles: [vehicle],
       fuelTypes,
       settings,
+      initialDistanceUnit: settings.distanceUnit,
       now,
       getAdjacentReadings: (chain) => {
         const readingKm = options.previousReadingsKm?.[chain];

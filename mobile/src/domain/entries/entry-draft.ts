@@ -96,12 +96,13 @@ export function parseReading(
   const isHidden = chain === 'evOdometer' && selectVehicle(input, context).kind !== 'reev';
   if (reading === null || isHidden) return null;
 
-  const unit = context.settings.distanceUnit;
-  const savedKm = context.savedEntry?.[chain] ?? null;
+  const { savedEntry, settings, initialDistanceUnit } = context;
+  const savedKm = savedEntry?.[chain] ?? null;
   const isUnchanged =
     savedKm !== null &&
-    reading === roundHalfUp(toDisplayDistance(savedKm, unit), DISTANCE_INPUT.maximumDecimals);
-  return isUnchanged ? savedKm : toStoredDistance(reading, unit);
+    reading ===
+      roundHalfUp(toDisplayDistance(savedKm, initialDistanceUnit), DISTANCE_INPUT.maximumDecimals);
+  return isUnchanged ? savedKm : toStoredDistance(reading, settings.distanceUnit);
 }
 
 export function createEntryDraft(input: EntryInput, context: EntryInputContext): EntryDraft {

@@ -31,6 +31,8 @@ export interface EntryInputContext {
   /** Most recently used first, deleted ones included. */
   fuelTypes: readonly FuelType[];
   settings: Pick<Settings, 'currency' | 'distanceUnit' | 'volumeUnit'>;
+  /** The unit in which the form shows the saved readings. A sync can change `settings` later. */
+  initialDistanceUnit: Settings['distanceUnit'];
 }
 
 export function isFreeCharge(entry: Pick<Entry, 'kind' | 'totalCost'>): boolean {

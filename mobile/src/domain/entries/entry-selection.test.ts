@@ -16,6 +16,7 @@ function createContext(vehicleOverrides = {}): EntryInputContext {
     vehicles: [vehicle],
     fuelTypes: [DELETED, DIESEL, HOME, PETROL],
     settings: { currency: 'EUR', distanceUnit: 'km', volumeUnit: 'L' },
+    initialDistanceUnit: 'km',
   };
 }
 
@@ -50,6 +51,12 @@ describe('listFuelTypeOptions', () => {
     const context = { ...createContext(), savedEntry: buildEntry({ fuelTypeId: DELETED.id }) };
 
     expect(listFuelTypeOptions(context.defaultVehicle, 'fuel', context)).toContain(DELETED);
+  });
+
+  it('keeps the type of the edited entry after its energy changed', () => {
+    const context = { ...createContext(), savedEntry: buildEntry({ fuelTypeId: HOME.id }) };
+
+    expect(listFuelTypeOptions(context.defaultVehicle, 'fuel', context)).toContain(HOME);
   });
 });
 

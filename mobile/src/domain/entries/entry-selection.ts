@@ -1,4 +1,4 @@
-import type { EntryKind, FuelType, Vehicle } from '@tankwatt/contract';
+import type { Entry, EntryKind, FuelType, Vehicle } from '@tankwatt/contract';
 
 import type { OdometerChain } from '../odometer-order';
 import {
@@ -7,6 +7,19 @@ import {
   ENTRY_KINDS_BY_VEHICLE_KIND,
 } from '../vehicle-kinds';
 import type { EntryInput, EntryInputContext } from './entry-input';
+
+/**
+ * Sync can leave an entry on a vehicle whose kind another device changed. The form then treats the
+ * vehicle as a REEV, so that saving neither turns kWh into litres nor drops an electric reading.
+ */
+export function fitVehicleToEntry<FormVehicle extends Vehicle>(
+  vehicle: FormVehicle,
+  savedEntry: Entry | null,
+): FormVehicle {
+  if (savedEntry?.vehicleId !== vehicle.id) return vehicle;
+  const isKindAllowed = ENTRY_KINDS_BY_VEHICLE_KIND[vehicle.kind].includes(savedEntry.kind);
+  return isKindAllowed && savedEntry.evOdometer === null ? vehicle : { ...vehicle, kind: 'reev' };
+}
 
 export function selectVehicle(input: EntryInput, context: EntryInputContext): Vehicle {
   return context.vehicles.find(({ id }) => id === input.vehicleId) ?? context.defaultVehicle;
@@ -33,9 +46,11 @@ export function listFuelTypeOptions(
   kind: EntryKind,
   { fuelTypes, savedEntry }: EntryInputContext,
 ): FuelType[] {
+  // An entry keeps its own type, even if that was deleted or another device changed its energy.
+  const ownTypeId = savedEntry?.kind === kind ? savedEntry.fuelTypeId : null;
   const options = fuelTypes.filter(
     ({ id, energy, deleted }) =>
-      energy === ENERGY_BY_ENTRY_KIND[kind] && (!deleted || id === savedEntry?.fuelTypeId),
+      id === ownTypeId || (energy === ENERGY_BY_ENTRY_KIND[kind] && !deleted),
   );
   return [
     ...options.filter(({ id }) => id === vehicle.defaultFuelTypeId),

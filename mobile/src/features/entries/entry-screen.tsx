@@ -9,6 +9,7 @@ import { Skeleton } from '../../components/ui/skeleton';
 import { AddFirstVehicleCard } from '../../components/vehicles/add-first-vehicle-card';
 import { useEntryFormQuery, type EntryFormData } from '../../data/entries/entry-hooks';
 import { useSettings } from '../../data/settings/settings-hooks';
+import { fitVehicleToEntry } from '../../domain/entries/entry-selection';
 import { EntryForm } from './entry-form';
 
 const SKELETON_BLOCKS = [100, 48, 76, 92, 228].map((height) => ({ height }));
@@ -40,6 +41,7 @@ function LoadedEntryScreen({ title, params, data }: LoadedEntryScreenProps): Rea
   const settings = useSettings();
   // A sync or deletion must not replace the entry under an open form.
   const [savedEntry] = useState(data.entry);
+  const [initialDistanceUnit] = useState(settings.distanceUnit);
   const { vehicles, activeVehicles, selectedVehicle, fuelTypes } = data;
   const vehicle =
     params.id === undefined
@@ -47,7 +49,14 @@ function LoadedEntryScreen({ title, params, data }: LoadedEntryScreenProps): Rea
       : vehicles.find(({ id }) => id === savedEntry?.vehicleId);
 
   if (vehicle) {
-    const inputContext = { savedEntry, defaultVehicle: vehicle, vehicles, fuelTypes, settings };
+    const inputContext = {
+      savedEntry,
+      defaultVehicle: vehicle,
+      vehicles: vehicles.map((listedVehicle) => fitVehicleToEntry(listedVehicle, savedEntry)),
+      fuelTypes,
+      settings,
+      initialDistanceUnit,
+    };
     return <EntryForm title={title} inputContext={inputContext} />;
   }
   return (

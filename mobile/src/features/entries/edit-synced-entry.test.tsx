@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderSignedInApp } from '../../../test/account-screens';
+import { returnToForeground } from '../../../test/app-state';
+import { buildCharge, buildEntry } from '../../../test/builders';
+import { listStoredEntries, submitEntryForm } from '../../../test/entry-screens';
+import { renderApp } from '../../../test/render-app';
+import { createSignedInDevice } from '../../../test/sync-device';
+import { setUpSyncServer } from '../../../test/sync-server';
+import { updateSettings } from '../../data/settings/settings-repository';
+
+const server = setUpSyncServer();
+
+it.each([
+  ['a charge', buildCharge()],
+  ['an electric reading', buildEntry({ evOdometer: 4600 })],
+])('keeps %s on a vehicle that another device made a gas vehicle', async (_, entry) => {
+  const { kind, fuelTypeId, evOdometer } = entry;
+  const { database } = await renderApp({ route: `/entries/${entry.id}`, entries: [entry] });
+
+  await submitEntryForm({ Total: '30' });
+
+  await screen.findByText('Entry saved');
+  expect(listStoredEntries(database)).toMatchObject([
+    { kind, fuelTypeId, evOdometer, totalCost: 30 },
+  ]);
+});
+
+it('keeps an untouched reading when a sync changes the distance unit', async () => {
+  const entry = buildEntry({ odometer: 10_400 });
+  const { database, session } = await renderSignedInApp(server, {
+    route: `/entries/${entry.id}`,
+    entries: [entry],
+  });
+  const otherDevice = await createSignedInDevice(server.url, session);
+  otherDevice.clock.setTime(new Date('2027-03-22T09:42:00Z'));
+  updateSettings(otherDevice, { distanceUnit: 'mi' });
+  await otherDevice.runSync();
+  await returnToForeground();
+  await screen.findByText('mi', { includeHiddenElements: true });
+
+  await submitEntryForm({ Total: '30' });
+
+  await screen.findByText('Entry saved');
+  expect(listStoredEntries(database)).toMatchObject([{ odometer: 10_400, totalCost: 30 }]);
+});
