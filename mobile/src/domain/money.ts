@@ -1,6 +1,8 @@
 import Big from 'big.js';
 
 export const UNIT_PRICE_DECIMALS = 4;
+/** Rounding a floating point sum to this keeps 1.005 + 2.01 at 3.015, which displays as 3.02. */
+export const AMOUNT_SUM_DECIMALS = 6;
 
 // CLDR 48 fraction digits: the minor units in actual use, which for IDR and others is not ISO's.
 const CURRENCIES_WITHOUT_MINOR_UNITS = new Set(

@@ -1,7 +1,7 @@
 import type { Entry } from '@tankwatt/contract';
 
 import { isDateInRange, type DateRange } from './dates';
-import { sumAmounts, UNIT_PRICE_DECIMALS } from './money';
+import { AMOUNT_SUM_DECIMALS, sumAmounts } from './money';
 import {
   estimateOdometerReadings,
   measurePeriodDistance,
@@ -27,7 +27,7 @@ export function calculateCostPer100Km(cost: number, distanceKm: number): number 
 /** Rounds away the binary error once, which is much faster than adding in decimal arithmetic. */
 export function sumEntryCosts(entries: readonly PeriodEntry[]): number {
   return Number(
-    entries.reduce((sum, entry) => sum + entry.totalCost, 0).toFixed(UNIT_PRICE_DECIMALS),
+    entries.reduce((sum, entry) => sum + entry.totalCost, 0).toFixed(AMOUNT_SUM_DECIMALS),
   );
 }
 

@@ -1,7 +1,8 @@
-import { count, sql } from 'drizzle-orm';
+import { count } from 'drizzle-orm';
 
 import { calculateCostPer100Km } from '../../domain/period-figures';
 import type { Database } from '../../platform/database';
+import { selectAmountSum } from '../records/amount-sum';
 import { isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';
 import { listVehicles } from '../vehicles/vehicles-repository';
@@ -20,7 +21,7 @@ export function getLifetimeFigures(database: Database): Record<string, LifetimeF
   const totals = database
     .select({
       vehicleId: entries.vehicleId,
-      totalCost: sql<number>`total(${entries.totalCost})`,
+      totalCost: selectAmountSum(entries.totalCost),
       entryCount: count(),
     })
     .from(entries)

@@ -10,6 +10,7 @@ import {
   type VehicleFigures,
 } from '../../domain/vehicle-figures';
 import type { Database } from '../../platform/database';
+import { selectAmountSum } from '../records/amount-sum';
 import { ENTRY_SORT_KEYS, isRecordedInRange } from '../records/entry-conditions';
 import { definePreparedQuery } from '../records/prepared-query';
 import { isNotDeleted } from '../records/record-tables';
@@ -106,7 +107,7 @@ function listFuelTypeSpending(
   range: DateRange,
 ): FuelTypeSpending[] {
   const vehicleIds = vehicles.map((vehicle) => vehicle.id);
-  const totalCost = sql<number>`total(${entries.totalCost})`;
+  const totalCost = selectAmountSum(entries.totalCost);
   const quantity = sql<number | null>`sum(${entries.quantity})`;
   return database
     .select({
@@ -116,7 +117,7 @@ function listFuelTypeSpending(
       totalCost,
       quantity,
       averageUnitPrice: sql<number | null>`
-        ${totalCost} filter (where ${entries.quantity} is not null) / ${quantity}`,
+        total(${entries.totalCost}) filter (where ${entries.quantity} is not null) / ${quantity}`,
     })
     .from(entries)
     .leftJoin(fuelTypes, eq(fuelTypes.id, entries.fuelTypeId))

@@ -6,6 +6,7 @@ import { getIsoMonth, getRecordedDate, type IsoMonth } from '../../domain/dates'
 import type { Database } from '../../platform/database';
 import { findConflictingEntryIds } from '../entries/odometer-order-repository';
 import { getEntryConsumptions } from '../figures/consumption-repository';
+import { selectAmountSum } from '../records/amount-sum';
 import { ENTRY_SORT_KEYS } from '../records/entry-conditions';
 import { definePreparedQuery } from '../records/prepared-query';
 import { getRecordColumns } from '../records/record-tables';
@@ -98,7 +99,7 @@ function createListItems(
 
 function sumTotalCost(database: Database, condition: SQL | undefined): number {
   const [row] = database
-    .select({ totalCost: sql<number>`total(${entries.totalCost})` })
+    .select({ totalCost: selectAmountSum(entries.totalCost) })
     .from(entries)
     .where(condition)
     .all();

@@ -6,6 +6,7 @@ import { sumAmounts } from '../../domain/money';
 import type { PeriodFigures } from '../../domain/period-figures';
 import type { Database } from '../../platform/database';
 import { getPeriodFigures } from '../figures/period-repository';
+import { selectAmountSum } from '../records/amount-sum';
 import { ENTRY_SORT_KEYS, isRecordedInRange } from '../records/entry-conditions';
 import { getRecordColumns, isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';
@@ -62,8 +63,7 @@ function isInScope({ vehicle, range }: ReportScope): SQL | undefined {
 }
 
 function listFuelTypeTotals(database: Database, scope: ReportScope): FuelTypeTotal[] {
-  // Rounding removes the binary error that would turn a half cent into slightly less.
-  const totalCost = sql<number>`round(sum(${entries.totalCost}), 6)`;
+  const totalCost = selectAmountSum(entries.totalCost);
   return database
     .select({
       fuelTypeId: entries.fuelTypeId,

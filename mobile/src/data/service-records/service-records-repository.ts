@@ -4,6 +4,7 @@ import { and, asc, between, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { DateRange, IsoDate } from '../../domain/dates';
 import type { OdometerReading } from '../../domain/odometer';
 import type { Database } from '../../platform/database';
+import { selectAmountSum } from '../records/amount-sum';
 import { definePreparedQuery } from '../records/prepared-query';
 import { getRecordColumns, isNotDeleted } from '../records/record-tables';
 import { serviceRecords } from '../schema/service-records';
@@ -19,7 +20,7 @@ export type ServiceRecordCursor = Pick<ServiceRecord, 'date' | 'id'>;
 export const SERVICE_RECORD_PAGE_SIZE = 50;
 
 const serviceRecordColumns = getRecordColumns('serviceRecord');
-const totalCost = sql<number>`total(${serviceRecords.cost})`;
+const totalCost = selectAmountSum(serviceRecords.cost);
 
 /** A null `vehicleId` matches every vehicle. */
 function matchVehicle(vehicleId: string | null): SQL | undefined {
