@@ -64,3 +64,16 @@ it('does not move a successor whose due odometer the user has edited', async () 
 
   expect(findRecord(context.database, 'reminder', successorId)?.dueOdometer).toBe(22_000);
 });
+
+it('restores a record that a sync deleted while it was being edited', async () => {
+  const context = await createContext();
+  const id = createServiceRecord(context, fields);
+  updateRecord(context, 'serviceRecord', id, { deleted: true });
+
+  updateServiceRecord(context, id, { cost: 150 });
+
+  expect(findRecord(context.database, 'serviceRecord', id)).toMatchObject({
+    cost: 150,
+    deleted: false,
+  });
+});

@@ -19,7 +19,8 @@ export function updateServiceRecord(
 ): void {
   const previousRecord = findRecord(context.database, 'serviceRecord', id);
   if (previousRecord === null) throw new Error(`No serviceRecord record has id ${id}`);
-  updateRecord(context, 'serviceRecord', id, changes);
+  // Restores a record that another device deleted while the form was open.
+  updateRecord(context, 'serviceRecord', id, { ...changes, deleted: false });
 
   const record = { ...previousRecord, ...changes };
   if (record.reminderId === null) return;
