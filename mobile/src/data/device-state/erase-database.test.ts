@@ -34,3 +34,12 @@ it('leaves the rows of a fresh install', async () => {
 
   expect(readTables(context.database)).toEqual(readTables(freshContext.database));
 });
+
+it('leaves no note in the database file', async () => {
+  const entries = Array.from({ length: 100 }, () => buildEntry({ note: 'Clinic car park' }));
+  const { database, sqliteClient } = await createTestDataContext({ entries });
+
+  eraseDatabase(database);
+
+  expect(Buffer.from(sqliteClient.export()).includes('car park')).toBe(false);
+});

@@ -1,0 +1,62 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton, renderSignedInApp } from '../../../test/account-screens';
+import { buildEntry, buildReminder } from '../../../test/builders';
+import { createFakeNetworkStatus } from '../../../test/fake-network-status';
+import { createSignedInDevice } from '../../../test/sync-device';
+import { setUpSyncServer } from '../../../test/sync-server';
+import { getDeviceState } from '../../data/device-state/device-state-repository';
+import { countChanges } from '../../data/sync/push-repository';
+
+const server = setUpSyncServer();
+const ENTRY = buildEntry();
+
+async function syncAndDeleteAllData() {
+  const app = await renderSignedInApp(server, {
+    route: '/settings',
+    entries: [ENTRY],
+    reminders: [buildReminder()],
+  });
+  await waitFor(() => expect(countChanges(app.database).pendingCount).toBe(0));
+  expect(await app.notifier.listPendingIds()).toHaveLength(1);
+
+  await pressButton(app.user, 'Delete all data');
+  await pressButton(app.user, 'Delete everything');
+  await waitFor(() => expect(getDeviceState(app.database).isOnboarded).toBe(false));
+  return app;
+}
+
+it('says that the cloud copy remains and how many changes would be lost', async () => {
+  const { user } = await renderSignedInApp(server, {
+    route: '/settings',
+    services: { networkStatus: createFakeNetworkStatus(false) },
+  });
+
+  await pressButton(user, 'Delete all data');
+
+  // The changes are the seven settings and the vehicle.
+  expect(await screen.findByText(/^8 .*changes/)).toBeOnTheScreen();
+  expect(screen.getByText(/copy/)).toBeOnTheScreen();
+});
+
+it('deletes the token', async () => {
+  const { tokenStore } = await syncAndDeleteAllData();
+
+  expect(await tokenStore.getToken()).toBeNull();
+});
+
+it('cancels the scheduled notifications', async () => {
+  const { notifier } = await syncAndDeleteAllData();
+
+  await waitFor(async () => expect(await notifier.listPendingIds()).toEqual([]));
+});
+
+it("leaves the account's records on the server", async () => {
+  const { session } = await syncAndDeleteAllData();
+  const newSession = await server.createSession(session.account.email);
+  const newDevice = await createSignedInDevice(server.url, newSession);
+
+  await newDevice.runSync();
+
+  expect(newDevice.listRecords('entry')).toEqual([ENTRY]);
+});
