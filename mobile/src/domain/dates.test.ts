@@ -1,4 +1,10 @@
-import { addMonthsToMonth, countDaysBetween, getMonthRange, getRecordedDate } from './dates';
+import {
+  addDaysToDate,
+  addMonthsToMonth,
+  countDaysBetween,
+  getMonthRange,
+  getRecordedDate,
+} from './dates';
 
 it('keeps 31 March 18:00 in Los Angeles in March', () => {
   expect(getRecordedDate('2027-03-31T18:00:00-07:00')).toBe('2027-03-31');
@@ -14,4 +20,11 @@ it('subtracts months across a year boundary', () => {
 
 it('counts the days to an earlier date as negative', () => {
   expect(countDaysBetween('2027-03-02', '2027-02-27')).toBe(-3);
+});
+
+it.each([
+  ['9999-12-30', 365, '9999-12-31'],
+  ['0000-01-02', -3, '0000-01-01'],
+])('stops %s plus %d days at %s', (date, dayCount, expected) => {
+  expect(addDaysToDate(date, dayCount)).toBe(expected);
 });

@@ -40,8 +40,11 @@ export function getIsoMonth(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }
 
+/** Stops at the limits of a four-digit year, because no record can hold a date beyond them. */
 export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(addDays(parseISO(date), dayCount));
+  const shiftedDate = addDays(parseISO(date), dayCount);
+  if (shiftedDate.getFullYear() < 0) return '0000-01-01';
+  return shiftedDate.getFullYear() > 9999 ? '9999-12-31' : toIsoDate(shiftedDate);
 }
 
 export function addMonthsToMonth(month: IsoMonth, monthCount: number): IsoMonth {
