@@ -28,7 +28,8 @@ export function buildDeviceLocale(overrides: Partial<DeviceLocale> = {}): Device
 function createFakeSystemUi(): jest.Mocked<SystemUi> {
   return {
     announce: jest.fn(),
-    getMessageTimeoutMs: jest.fn(async (defaultTimeoutMs) => defaultTimeoutMs),
+    // With its default timeout, a toast could expire while Jest compiles the next screen.
+    getMessageTimeoutMs: jest.fn().mockResolvedValue(600_000),
     hideSplashScreen: jest.fn(),
     interceptBackButton: jest.fn().mockReturnValue(() => {}),
     openSettings: jest.fn().mockResolvedValue(undefined),
