@@ -44,14 +44,15 @@ function convertSerialDate(serialText: string): string {
   return new Date(Math.round(dayCount * SECONDS_PER_DAY) * 1000).toISOString().slice(0, 19);
 }
 
-/** Rewrites the Nordic `31.1.2024 18.05` and the East Asian `下午 6:05` for `TIME_SUFFIX`. */
+/** Rewrites `18.05`, `18 h 05`, `6:05 μ.μ.` and `下午 6:05` after a date for `TIME_SUFFIX`. */
 function normalizeTime(text: string): string {
   return text
-    .replace(/(\d{4}\S*\s)(\d{1,2}(?:\.\d\d){1,2})$/, (_, date: string, time: string) => {
-      return date + time.replaceAll('.', ':');
+    .replace(/(\d.*\s)(\d{1,2}(?:(?:\.| h )\d\d){1,2})$/, (_, date: string, time: string) => {
+      return date + time.replace(/\D+/g, ':');
     })
-    .replace(/(?:上午|午前|오전)\s*([\d:]+)$/, ' $1 am')
-    .replace(/(?:下午|午後|오후)\s*([\d:]+)$/, ' $1 pm');
+    .replace(/上午|凌晨|午前|오전|π\.?μ\.?$|ص$/, ' am')
+    .replace(/下午|晚上|午後|오후|μ\.?μ\.?$|م$/, ' pm')
+    .replace(/\s([ap]m)\s*(\d+:[\d:]+)$/i, ' $2 $1');
 }
 
 function splitCalendarDate(text: string): Pick<DateText, 'parts' | 'orders'> | null {

@@ -8,6 +8,7 @@ type MonthNumbers = Map<string, number | null>;
 const NAME_STYLES: Intl.DateTimeFormatOptions[] = [
   { month: 'short' },
   { month: 'long' },
+  { month: 'short', day: 'numeric' },
   { month: 'long', day: 'numeric' },
 ];
 
