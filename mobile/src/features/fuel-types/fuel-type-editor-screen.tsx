@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../../components/ui/error-state';
@@ -15,7 +15,10 @@ export function FuelTypeEditorScreen(): ReactElement {
   const { id, energy } = useLocalSearchParams<{ id?: string; energy?: string }>();
   const query = useFuelTypeEditorQuery(id);
   const title = id === undefined ? t('fuelTypes.newTitle') : t('fuelTypes.editTitle');
-  const fuelType = query.data?.fuelTypes.find((type) => type.id === id && !type.deleted);
+  const storedFuelType = query.data?.fuelTypes.find((type) => type.id === id && !type.deleted);
+  // Read once, so that a sync or a deletion does not replace the form.
+  const [fuelType, setFuelType] = useState(storedFuelType);
+  if (storedFuelType && storedFuelType.id !== fuelType?.id) setFuelType(storedFuelType);
 
   if (query.data && (id === undefined || fuelType)) {
     return (

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '../../components/forms/discard-changes-guard';
 import { FormNumberField } from '../../components/forms/form-number-field';
 import { FormTextField } from '../../components/forms/form-text-field';
+import { useClosingAction } from '../../components/forms/use-closing-action';
 import { useFormSubmit } from '../../components/forms/use-form-submit';
 import { useNumberInputFormatter } from '../../components/forms/use-number-input-formatter';
 import { Button } from '../../components/ui/button';
@@ -20,6 +21,7 @@ import { Captioned } from '../../components/ui/captioned';
 import { FormScreen } from '../../components/ui/form-screen';
 import { navigateBack } from '../../components/ui/navigation';
 import { SegmentedControl } from '../../components/ui/segmented-control';
+import { TextButton } from '../../components/ui/text-button';
 import {
   useCreateFuelTypeMutation,
   useUpdateFuelTypeMutation,
@@ -32,6 +34,7 @@ import { ENTRY_KIND_BY_ENERGY } from '../../domain/vehicle-kinds';
 import { useFormatter } from '../../i18n/localization-provider';
 import { ENERGY_APPEARANCE } from './energy-appearance';
 import { createFuelTypeFormSchema, listUnavailableNames } from './fuel-type-form-schema';
+import { useDeleteFuelType } from './use-delete-fuel-type';
 
 interface FuelTypeFormProps {
   title: string;
@@ -61,6 +64,8 @@ export function FuelTypeForm({
   const formatNumberInput = useNumberInputFormatter();
   const { mutateAsync: createFuelType } = useCreateFuelTypeMutation();
   const { mutateAsync: updateFuelType } = useUpdateFuelTypeMutation();
+  const deleteFuelType = useDeleteFuelType();
+  const { closeAfter, isClosing } = useClosingAction();
 
   const priceFormat = getUnitPriceInput(settings.currency);
   const unavailableNames = listUnavailableNames(fuelTypes, fuelType?.name);
@@ -123,7 +128,14 @@ export function FuelTypeForm({
         hint={t('fuelTypes.defaultPriceHint')}
         suffix={getUnitPriceLabel(ENTRY_KIND_BY_ENERGY[energy])}
       />
-      <DiscardChangesGuard control={form.control} />
+      {fuelType && (
+        <TextButton
+          label={t('fuelTypes.deleteNamed', { name: fuelType.name })}
+          isDestructive
+          onPress={() => closeAfter(() => deleteFuelType(fuelType))}
+        />
+      )}
+      <DiscardChangesGuard control={form.control} isDisabled={isClosing} />
     </FormScreen>
   );
 }

@@ -7,28 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/ui/icon-button';
 import { IconTile } from '../../components/ui/icon-tile';
 import { ListRow } from '../../components/ui/list-row';
-import { useShowToast } from '../../components/ui/toast-provider';
 import { useShowSaveError } from '../../components/ui/use-show-save-error';
-import { useUpdateFuelTypeMutation } from '../../data/fuel-types/fuel-types-hooks';
 import { ENTRY_KIND_BY_ENERGY } from '../../domain/vehicle-kinds';
 import { useFormatter } from '../../i18n/localization-provider';
 import { ENERGY_APPEARANCE } from './energy-appearance';
+import { useDeleteFuelType } from './use-delete-fuel-type';
 
 export function FuelTypeRow({ fuelType }: { fuelType: FuelType }): ReactElement {
   const { t } = useTranslation();
   const { formatUnitPrice } = useFormatter();
-  const { mutateAsync: updateFuelType } = useUpdateFuelTypeMutation();
-  const showToast = useShowToast();
+  const deleteFuelType = useDeleteFuelType();
   const showSaveError = useShowSaveError();
   const { id, name, energy, defaultUnitPrice } = fuelType;
-
-  async function deleteFuelType(): Promise<void> {
-    await updateFuelType({ id, changes: { deleted: true } });
-    showToast({
-      message: t('fuelTypes.deleted', { name }),
-      onUndo: () => updateFuelType({ id, changes: { deleted: false } }),
-    });
-  }
 
   return (
     <ListRow
@@ -46,7 +36,7 @@ export function FuelTypeRow({ fuelType }: { fuelType: FuelType }): ReactElement 
           accessibilityLabel={t('fuelTypes.deleteNamed', { name })}
           isSecondary
           edge="end"
-          onPress={() => deleteFuelType().catch(showSaveError)}
+          onPress={() => deleteFuelType(fuelType).catch(showSaveError)}
         />
       }
     />

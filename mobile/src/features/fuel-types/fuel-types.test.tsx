@@ -58,6 +58,15 @@ it('undoes a deletion', async () => {
   expect(await screen.findByText('E85')).toBeOnTheScreen();
 });
 
+it('deletes a type from its form and offers Undo', async () => {
+  const { user, database } = await renderApp({ route: `/fuel-types/${PETROL_ID}` });
+
+  await user.press(screen.getByRole('button', { name: 'Delete 95' }));
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  expect(findRecord(database, 'fuelType', PETROL_ID)?.deleted).toBe(true);
+});
+
 it('says so when the type does not exist', async () => {
   await renderApp({ route: '/fuel-types/unknown' });
 

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/ui/icon-tile';
 import { ListRow } from '../../components/ui/list-row';
 import { TextButton } from '../../components/ui/text-button';
+import { useShowSaveError } from '../../components/ui/use-show-save-error';
 import { useSetVehicleArchived } from './use-set-vehicle-archived';
 
 interface ArchivedVehicleRowProps {
@@ -17,6 +18,7 @@ interface ArchivedVehicleRowProps {
 export function ArchivedVehicleRow({ vehicle, entryCount }: ArchivedVehicleRowProps): ReactElement {
   const { t } = useTranslation();
   const setVehicleArchived = useSetVehicleArchived();
+  const showSaveError = useShowSaveError();
   return (
     <ListRow
       leading={<IconTile icon={Archive} colorRole="neutral" />}
@@ -30,7 +32,7 @@ export function ArchivedVehicleRow({ vehicle, entryCount }: ArchivedVehicleRowPr
         <TextButton
           label={t('vehicles.restore')}
           accessibilityLabel={`${t('vehicles.restore')}, ${vehicle.name}`}
-          onPress={() => setVehicleArchived(vehicle, false)}
+          onPress={() => setVehicleArchived(vehicle, false).catch(showSaveError)}
         />
       }
     />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardChangesGuard } from '../../components/forms/discard-changes-guard';
+import { useClosingAction } from '../../components/forms/use-closing-action';
 import { useFormSubmit } from '../../components/forms/use-form-submit';
 import { Button } from '../../components/ui/button';
 import { ErrorState } from '../../components/ui/error-state';
@@ -10,6 +11,7 @@ import { FormScreen } from '../../components/ui/form-screen';
 import { MissingRecordState } from '../../components/ui/missing-record-state';
 import { navigateBack } from '../../components/ui/navigation';
 import { Skeleton } from '../../components/ui/skeleton';
+import { TextButton } from '../../components/ui/text-button';
 import { useVehicleForm } from '../../components/vehicles/use-vehicle-form';
 import { VehicleFields } from '../../components/vehicles/vehicle-fields';
 import type { EditableVehicle } from '../../data/vehicles/editable-vehicle-repository';
@@ -17,6 +19,7 @@ import {
   useEditableVehicleQuery,
   useUpdateVehicleMutation,
 } from '../../data/vehicles/vehicles-hooks';
+import { useSetVehicleArchived } from './use-set-vehicle-archived';
 
 const SKELETON_BLOCKS = [{ height: 76 }, { height: 188 }, { height: 76 }, { height: 56 }];
 
@@ -40,6 +43,8 @@ function EditVehicleForm({ editableVehicle }: { editableVehicle: EditableVehicle
   const { vehicle, hasEntries } = editableVehicle;
   const { form, getChangedFields } = useVehicleForm(editableVehicle);
   const { mutateAsync: updateVehicle } = useUpdateVehicleMutation();
+  const setVehicleArchived = useSetVehicleArchived();
+  const { closeAfter, isClosing } = useClosingAction();
   const { submit, isSubmitting } = useFormSubmit(form, async (fields) => {
     await updateVehicle({ id: vehicle.id, changes: getChangedFields(fields) });
     navigateBack();
@@ -51,7 +56,13 @@ function EditVehicleForm({ editableVehicle }: { editableVehicle: EditableVehicle
       footer={<Button label={t('vehicles.save')} isBusy={isSubmitting} onPress={submit} />}
     >
       <VehicleFields form={form} isEditing lockedKind={hasEntries ? vehicle.kind : undefined} />
-      <DiscardChangesGuard control={form.control} />
+      {!vehicle.archived && (
+        <TextButton
+          label={t('vehicles.archive')}
+          onPress={() => closeAfter(() => setVehicleArchived(vehicle, true))}
+        />
+      )}
+      <DiscardChangesGuard control={form.control} isDisabled={isClosing} />
     </FormScreen>
   );
 }

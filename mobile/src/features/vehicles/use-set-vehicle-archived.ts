@@ -2,7 +2,6 @@ import type { Vehicle } from '@tankwatt/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../components/ui/toast-provider';
-import { useShowSaveError } from '../../components/ui/use-show-save-error';
 import { useUpdateVehicleMutation } from '../../data/vehicles/vehicles-hooks';
 
 /** Returns a function that archives or restores a vehicle at once and offers Undo. */
@@ -10,17 +9,12 @@ export function useSetVehicleArchived(): (vehicle: Vehicle, archived: boolean) =
   const { t } = useTranslation();
   const { mutateAsync: updateVehicle } = useUpdateVehicleMutation();
   const showToast = useShowToast();
-  const showSaveError = useShowSaveError();
 
   return async ({ id, name }, archived) => {
-    try {
-      await updateVehicle({ id, changes: { archived } });
-      showToast({
-        message: archived ? t('vehicles.archived', { name }) : t('vehicles.restored', { name }),
-        onUndo: () => updateVehicle({ id, changes: { archived: !archived } }),
-      });
-    } catch (error) {
-      showSaveError(error);
-    }
+    await updateVehicle({ id, changes: { archived } });
+    showToast({
+      message: archived ? t('vehicles.archived', { name }) : t('vehicles.restored', { name }),
+      onUndo: () => updateVehicle({ id, changes: { archived: !archived } }),
+    });
   };
 }

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/ui/icon-button';
 import { TextButton } from '../../components/ui/text-button';
+import { useShowSaveError } from '../../components/ui/use-show-save-error';
 import { SPACING } from '../../theme/metrics';
 import { useSetVehicleArchived } from './use-set-vehicle-archived';
 
@@ -16,6 +17,7 @@ const LINKED_TABS = ['history', 'statistics'] as const;
 export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();
   const setVehicleArchived = useSetVehicleArchived();
+  const showSaveError = useShowSaveError();
   const { id, name } = vehicle;
 
   return (
@@ -34,7 +36,7 @@ export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactElement 
         icon={Archive}
         accessibilityLabel={`${t('vehicles.archive')}, ${name}`}
         isSecondary
-        onPress={() => setVehicleArchived(vehicle, true)}
+        onPress={() => setVehicleArchived(vehicle, true).catch(showSaveError)}
       />
       <IconButton
         icon={Pencil}

@@ -86,6 +86,15 @@ describe('vehicle form', () => {
     );
   });
 
+  it('archives the vehicle', async () => {
+    const { user, database } = await renderApp({ route });
+
+    await user.press(screen.getByRole('button', { name: 'Archive' }));
+    await screen.findByText('Corolla archived');
+
+    expect(findRecord(database, 'vehicle', VEHICLE_ID)?.archived).toBe(true);
+  });
+
   it('keeps the input when the write fails', async () => {
     const { user, setFaults } = await renderApp({ route });
     await user.type(screen.getByLabelText('Name'), ' GR');

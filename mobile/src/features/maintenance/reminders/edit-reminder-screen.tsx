@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useClosingAction } from '../../../components/forms/use-closing-action';
 import { Button } from '../../../components/ui/button';
 import { TextButton } from '../../../components/ui/text-button';
 import { useShowToast } from '../../../components/ui/toast-provider';
@@ -17,7 +18,6 @@ import {
   MissingRecordFormScreen,
   UnloadedFormScreen,
 } from '../forms/form-placeholders';
-import { useClosingAction } from '../forms/use-closing-action';
 import { useMarkReminderDone } from '../use-mark-reminder-done';
 import { ReminderForm } from './reminder-form';
 

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useClosingAction } from '../../../components/forms/use-closing-action';
 import { TextButton } from '../../../components/ui/text-button';
 import { useShowToast } from '../../../components/ui/toast-provider';
 import {
@@ -13,7 +14,6 @@ import {
 import { useVehiclesQuery } from '../../../data/vehicles/vehicles-hooks';
 import type { ListedVehicle } from '../../../data/vehicles/vehicles-repository';
 import { MissingRecordFormScreen, UnloadedFormScreen } from '../forms/form-placeholders';
-import { useClosingAction } from '../forms/use-closing-action';
 import { ServiceForm } from './service-form';
 
 export function EditServiceScreen(): ReactElement {

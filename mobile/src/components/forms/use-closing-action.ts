@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { navigateBack } from '../../../components/ui/navigation';
-import { useShowSaveError } from '../../../components/ui/use-show-save-error';
+import { navigateBack } from '../ui/navigation';
+import { useShowSaveError } from '../ui/use-show-save-error';
 
 interface ClosingAction {
   /** Runs `write` once, even on a double tap, and closes the screen unless it fails. */
