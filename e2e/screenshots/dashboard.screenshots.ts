@@ -9,6 +9,7 @@ const SCENARIOS: Record<string, AppScenario> = {
   loading: { faults: { stallReads: 'entries' } },
   error: { faults: { failReads: 'entries' } },
   'no-vehicle': { vehicles: [], apiUrl: 'https://api.tankwatt.invalid' },
+  'no-active-vehicle': { vehicles: [buildVehicle({ archived: true })] },
   'no-entries': {},
   'first-entry': { entries: [buildEntry()] },
   'empty-month': { entries: buildMonthlyEntries([50, 54, 58, 52, null]) },

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/screenshot-test';
 
 test('onboarding', async ({ openApp, capture, page }) => {
-  await openApp({ isOnboarded: false });
+  await openApp({ isOnboarded: false, apiUrl: 'https://api.tankwatt.invalid' });
   await expect(page.getByRole('button', { name: 'Continue' })).toBeVisible();
   await capture('onboarding/welcome');
 
@@ -17,7 +17,7 @@ test('onboarding', async ({ openApp, capture, page }) => {
 });
 
 test('onboarding with existing data', async ({ openApp, capture, page }) => {
-  await openApp({ isOnboarded: false });
+  await openApp({ isOnboarded: false, apiUrl: 'https://api.tankwatt.invalid' });
   await page.getByRole('button', { name: 'I already have records' }).click();
   await capture('onboarding/existing-data');
 });

@@ -16,6 +16,14 @@ it('explains that a build without a server cannot sign in', async () => {
   expect(await screen.findByText("Sync isn't available")).toBeOnTheScreen();
 });
 
+it('leads to the backup in a build without a server', async () => {
+  const { user } = await renderApp({ route: '/account' });
+
+  await user.press(await screen.findByRole('button', { name: 'Back up and restore' }));
+
+  expect(await screen.findByRole('button', { name: 'Back up now' })).toBeOnTheScreen();
+});
+
 it('shows the time of the last sync', async () => {
   await renderSignedInApp(server);
 

@@ -105,6 +105,13 @@ describe('the states of the Dashboard', () => {
     expect(await screen.findByText('€10.00 per 100 km')).toBeOnTheScreen();
   });
 
+  it('does not ask for two full entries when all entries are older than the charts', async () => {
+    await renderApp({ entries: buildMonthlyEntries([50, 55]), now: '2028-03-22T09:41:00Z' });
+    await screen.findByText('No entries yet this month');
+
+    expect(screen.queryByText('Need at least two full entries')).not.toBeOnTheScreen();
+  });
+
   it('remembers the selected vehicle after a restart', async () => {
     const { user, restartApp } = await renderApp({
       vehicles: [buildVehicle(), buildVehicle({ id: SECOND_VEHICLE_ID, name: 'Van' })],

@@ -11,6 +11,7 @@ import { TextButton } from '../../components/ui/text-button';
 import { useIsCompactScreen } from '../../components/ui/use-is-compact-screen';
 import { useShowSaveError } from '../../components/ui/use-show-save-error';
 import { AddFirstVehicleCard } from '../../components/vehicles/add-first-vehicle-card';
+import { NoActiveVehicleCard } from '../../components/vehicles/no-active-vehicle-card';
 import { VehicleSelector } from '../../components/vehicles/vehicle-selector';
 import {
   useSelectVehicleMutation,
@@ -21,6 +22,7 @@ import { getIsoMonth } from '../../domain/dates';
 import { useFormatter } from '../../i18n/localization-provider';
 import { useServices } from '../../platform/services';
 import { useToday } from '../../platform/use-today';
+import { useAccountSummary } from '../../sync/use-account-summary';
 import { DashboardSkeleton } from './dashboard-skeleton';
 import { ImportLink } from './import-link';
 import { VehicleDashboard } from './vehicle-dashboard';
@@ -34,8 +36,9 @@ export function DashboardScreen(): ReactElement {
   function renderBody(): ReactElement {
     if (selectionQuery.isPending) return <DashboardSkeleton />;
     if (selectionQuery.isError) return <ErrorState onRetry={selectionQuery.refetch} />;
-    const { selectedVehicle } = selectionQuery.data;
-    if (selectedVehicle === null) return <NoVehicleState />;
+    const { vehicles, selectedVehicle } = selectionQuery.data;
+    if (vehicles.length === 0) return <NoVehicleState />;
+    if (selectedVehicle === null) return <NoActiveVehicleCard />;
     return <VehicleDashboard key={selectedVehicle.id} vehicle={selectedVehicle} month={month} />;
   }
 
@@ -90,12 +93,13 @@ function HeaderActions({ vehicles, selectedVehicleId }: HeaderActionsProps): Rea
 function NoVehicleState(): ReactElement {
   const { t } = useTranslation();
   const hasServer = useServices().apiUrl !== null;
+  const isSignedOut = useAccountSummary().email === null;
   return (
     <>
       <AddFirstVehicleCard />
       <View>
         <ImportLink />
-        {hasServer && (
+        {hasServer && isSignedOut && (
           <TextButton
             label={t('common.signInToAccount')}
             onPress={() => router.navigate('/account/sign-in')}

@@ -55,7 +55,8 @@ export function VehicleDashboard({ vehicle, month }: VehicleDashboardProps): Rea
 
   const { monthly, consumptionTrends, breakEven } = figuresQuery.data;
   const energySplit = monthly.at(-1)?.energySplit;
-  const consumptionCards = (
+  const hasRecentEntries = monthly.some(({ entryCount }) => entryCount > 0);
+  const consumptionCards = hasRecentEntries && (
     <ConsumptionTrendCards vehicle={vehicle} months={period.months} trends={consumptionTrends} />
   );
 

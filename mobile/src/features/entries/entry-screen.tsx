@@ -7,6 +7,7 @@ import { FormScreen } from '../../components/ui/form-screen';
 import { MissingRecordState } from '../../components/ui/missing-record-state';
 import { Skeleton } from '../../components/ui/skeleton';
 import { AddFirstVehicleCard } from '../../components/vehicles/add-first-vehicle-card';
+import { NoActiveVehicleCard } from '../../components/vehicles/no-active-vehicle-card';
 import { useEntryFormQuery, type EntryFormData } from '../../data/entries/entry-hooks';
 import { useSettings } from '../../data/settings/settings-hooks';
 import { fitVehicleToEntry } from '../../domain/entries/entry-selection';
@@ -59,9 +60,10 @@ function LoadedEntryScreen({ title, params, data }: LoadedEntryScreenProps): Rea
     };
     return <EntryForm title={title} inputContext={inputContext} />;
   }
+  const noVehicleCard = vehicles.length === 0 ? <AddFirstVehicleCard /> : <NoActiveVehicleCard />;
   return (
     <FormScreen title={title}>
-      {params.id === undefined ? <AddFirstVehicleCard /> : <MissingRecordState />}
+      {params.id === undefined ? noVehicleCard : <MissingRecordState />}
     </FormScreen>
   );
 }

@@ -75,3 +75,9 @@ it('loads the list on Retry after a failed read', async () => {
 
   expect(await screen.findByLabelText(ROW_LABEL)).toBeOnTheScreen();
 });
+
+it('offers to add a vehicle when there is none', async () => {
+  await renderApp({ route: '/history', vehicles: [] });
+
+  expect(await screen.findByRole('button', { name: 'Add vehicle' })).toBeOnTheScreen();
+});

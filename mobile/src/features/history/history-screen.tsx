@@ -35,7 +35,14 @@ export function HistoryScreen(): ReactElement {
           title={t('history.emptyTitle')}
           message={t('history.emptyMessage')}
         >
-          <Button label={t('common.addEntry')} onPress={() => router.navigate('/entries/new')} />
+          {options.vehicles.length === 0 ? (
+            <Button
+              label={t('common.addVehicle')}
+              onPress={() => router.navigate('/vehicles/new')}
+            />
+          ) : (
+            <Button label={t('common.addEntry')} onPress={() => router.navigate('/entries/new')} />
+          )}
         </EmptyState>
       )}
     </TabScreen>

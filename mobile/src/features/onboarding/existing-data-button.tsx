@@ -10,9 +10,14 @@ import { ListRow } from '../../components/ui/list-row';
 import { RowGroup } from '../../components/ui/row-group';
 import { Sheet } from '../../components/ui/sheet';
 import { TextButton } from '../../components/ui/text-button';
+import { useServices } from '../../platform/services';
 
-const DATA_SOURCES = [
-  { href: '/account/sign-in', icon: Cloud, titleKey: 'common.signInToAccount' },
+const ACCOUNT_SOURCE = {
+  href: '/account/sign-in',
+  icon: Cloud,
+  titleKey: 'common.signInToAccount',
+} as const;
+const FILE_SOURCES = [
   { href: '/backup', icon: DatabaseBackup, titleKey: 'onboarding.restore' },
   { href: '/import', icon: Import, titleKey: 'common.importFromApp' },
 ] as const;
@@ -21,13 +26,15 @@ const DATA_SOURCES = [
 export function ExistingDataButton(): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const hasServer = useServices().apiUrl !== null;
+  const dataSources = hasServer ? [ACCOUNT_SOURCE, ...FILE_SOURCES] : FILE_SOURCES;
 
   return (
     <>
       <TextButton label={t('onboarding.existingData')} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} title={t('common.bringHistory')} onClose={() => setIsOpen(false)}>
         <RowGroup dividerInset="tile">
-          {DATA_SOURCES.map(({ href, icon, titleKey }) => (
+          {dataSources.map(({ href, icon, titleKey }) => (
             <ListRow
               key={href}
               leading={<IconTile icon={icon} colorRole="accent" />}

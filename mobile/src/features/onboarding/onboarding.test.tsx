@@ -37,11 +37,21 @@ it('stores both start readings of a range extender', async () => {
 });
 
 it('offers sign-in, restore and import', async () => {
-  const { user } = await renderApp({ isOnboarded: false });
+  const services = { apiUrl: 'https://api.tankwatt.invalid' };
+  const { user } = await renderApp({ isOnboarded: false, services });
 
   await user.press(await screen.findByRole('button', { name: 'I already have records' }));
 
   expect(await screen.findByText('Sign in to your account')).toBeOnTheScreen();
   expect(screen.getByText('Restore a backup')).toBeOnTheScreen();
   expect(screen.getByText('Import from another app')).toBeOnTheScreen();
+});
+
+it('offers no sign-in in a build without a server', async () => {
+  const { user } = await renderApp({ isOnboarded: false });
+
+  await user.press(await screen.findByRole('button', { name: 'I already have records' }));
+  await screen.findByText('Restore a backup');
+
+  expect(screen.queryByText('Sign in to your account')).not.toBeOnTheScreen();
 });

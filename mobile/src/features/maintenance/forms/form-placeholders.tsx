@@ -10,6 +10,7 @@ import { MissingRecordState } from '../../../components/ui/missing-record-state'
 import { navigateBack } from '../../../components/ui/navigation';
 import { Skeleton } from '../../../components/ui/skeleton';
 import { AddFirstVehicleCard } from '../../../components/vehicles/add-first-vehicle-card';
+import { NoActiveVehicleCard } from '../../../components/vehicles/no-active-vehicle-card';
 
 const FORM_SKELETON_BLOCKS = [
   { height: 76 },
@@ -39,11 +40,18 @@ export function UnloadedFormScreen({
   );
 }
 
-export function NoVehicleFormScreen({ title }: PlaceholderProps): ReactElement {
+export function NoVehicleFormScreen({
+  title,
+  hasArchivedVehicles,
+}: PlaceholderProps & { hasArchivedVehicles: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <FormScreen title={title}>
-      <AddFirstVehicleCard message={t('maintenance.noVehicleMessage')} />
+      {hasArchivedVehicles ? (
+        <NoActiveVehicleCard />
+      ) : (
+        <AddFirstVehicleCard message={t('maintenance.noVehicleMessage')} />
+      )}
     </FormScreen>
   );
 }

@@ -18,9 +18,11 @@ export function NewReminderScreen(): ReactElement {
   const title = t('maintenance.newReminder');
 
   if (!selectionQuery.data) return <UnloadedFormScreen title={title} queries={[selectionQuery]} />;
-  const { activeVehicles, selectedVehicle } = selectionQuery.data;
+  const { vehicles, activeVehicles, selectedVehicle } = selectionQuery.data;
   const vehicle = activeVehicles.find(({ id }) => id === params.vehicleId) ?? selectedVehicle;
-  if (vehicle === null) return <NoVehicleFormScreen title={title} />;
+  if (vehicle === null) {
+    return <NoVehicleFormScreen title={title} hasArchivedVehicles={vehicles.length > 0} />;
+  }
 
   return (
     <ReminderForm

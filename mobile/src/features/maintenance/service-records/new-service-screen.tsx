@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShowToast } from '../../../components/ui/toast-provider';
 import { useReminderQuery } from '../../../data/reminders/reminders-hooks';
 import { useCreateServiceRecordMutation } from '../../../data/service-records/service-records-hooks';
 import { useVehicleSelectionQuery } from '../../../data/vehicles/vehicles-hooks';
@@ -16,16 +17,19 @@ export function NewServiceScreen(): ReactElement {
   const selectionQuery = useVehicleSelectionQuery();
   const reminderQuery = useReminderQuery(params.reminderId);
   const createMutation = useCreateServiceRecordMutation();
+  const showToast = useShowToast();
   const title = t('maintenance.logService');
 
   if (selectionQuery.data === undefined || reminderQuery.data === undefined) {
     return <UnloadedFormScreen title={title} queries={[selectionQuery, reminderQuery]} />;
   }
   const reminder = reminderQuery.data;
-  const { activeVehicles, selectedVehicle } = selectionQuery.data;
+  const { vehicles, activeVehicles, selectedVehicle } = selectionQuery.data;
   const requestedVehicleId = reminder?.vehicleId ?? params.vehicleId;
   const vehicle = activeVehicles.find(({ id }) => id === requestedVehicleId) ?? selectedVehicle;
-  if (vehicle === null) return <NoVehicleFormScreen title={title} />;
+  if (vehicle === null) {
+    return <NoVehicleFormScreen title={title} hasArchivedVehicles={vehicles.length > 0} />;
+  }
 
   return (
     <ServiceForm
@@ -40,7 +44,10 @@ export function NewServiceScreen(): ReactElement {
         note: '',
         reminderId: reminder?.vehicleId === vehicle.id ? reminder.id : null,
       }}
-      onSave={(fields) => createMutation.mutateAsync(fields)}
+      onSave={async (fields) => {
+        await createMutation.mutateAsync(fields);
+        showToast({ message: t('maintenance.service.saved') });
+      }}
     />
   );
 }

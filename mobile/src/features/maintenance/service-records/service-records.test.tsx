@@ -19,6 +19,15 @@ it('adds a service to the history and its total', async () => {
   expect(screen.getByText('Wipers')).toBeOnTheScreen();
 });
 
+it('confirms a new service', async () => {
+  const { user } = await renderApp({ route: '/service-records/new' });
+
+  await user.paste(screen.getByLabelText('Title'), 'Wipers');
+  await user.press(screen.getByLabelText('Save service'));
+
+  expect(await screen.findByText('Service saved')).toBeOnTheScreen();
+});
+
 it('refuses a future date', async () => {
   const { user } = await renderApp({ route: '/service-records/new' });
 
