@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui/button';
-import { Columns } from '../../../components/ui/columns';
 import { DatePickerSheet } from '../../../components/ui/date-picker-sheet';
-import { PickerField } from '../../../components/ui/picker-field';
+import { RowGroup } from '../../../components/ui/row-group';
 import { SelectSheet } from '../../../components/ui/select-sheet';
+import { ValueRow } from '../../../components/ui/value-row';
 import { parseIsoDate, toIsoDate, type DateRange } from '../../../domain/dates';
 import { findRangePreset, getPresetRange, RANGE_PRESETS } from '../../../domain/report-range';
 import { useFormatter } from '../../../i18n/localization-provider';
@@ -65,16 +65,16 @@ export function DateRangeFilter({ value, onChange }: DateRangeFilterProps): Reac
         onClose={() => setIsOpen(false)}
         footer={
           <>
-            <Columns>
+            <RowGroup>
               {BOUNDS.map(({ bound, labelKey }) => (
-                <PickerField
+                <ValueRow
                   key={bound}
                   label={t(labelKey)}
-                  value={formatDate(range[bound], 'medium')}
+                  value={formatDate(range[bound], 'long')}
                   onPress={() => setEditedBound(bound)}
                 />
               ))}
-            </Columns>
+            </RowGroup>
             <Button label={t('history.applyDates')} onPress={applyRange} />
           </>
         }

@@ -39,7 +39,7 @@ it('filters by a custom date range', async () => {
   const { user } = await renderApp(SEED);
 
   await user.press(screen.getByRole('button', { name: 'Dates' }));
-  await user.press(await screen.findByRole('button', { name: 'From, 1 Mar 2027' }));
+  await user.press(await screen.findByRole('button', { name: 'From, 1 March 2027' }));
   await pickDate('2027-03-20');
   await user.press(screen.getByRole('button', { name: 'Show these dates' }));
 

@@ -28,6 +28,7 @@ export function FilterBar({ options, state }: FilterBarProps): ReactElement {
         value={vehicleId}
         onChange={state.setVehicleId}
       />
+      <DateRangeFilter value={dateRange} onChange={state.setDateRange} />
       <SelectFilter
         title={t('entries.kindLabel')}
         options={ENTRY_KINDS.map((value) => ({
@@ -44,7 +45,6 @@ export function FilterBar({ options, state }: FilterBarProps): ReactElement {
         value={fuelTypeId}
         onChange={state.setFuelTypeId}
       />
-      <DateRangeFilter value={dateRange} onChange={state.setDateRange} />
     </ChipRow>
   );
 }
