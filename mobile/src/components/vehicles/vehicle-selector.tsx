@@ -17,7 +17,7 @@ interface VehicleSelectorProps {
   /** Null means all vehicles. */
   selectedVehicleId: string | null;
   onSelect: (vehicleId: string) => void;
-  /** Adds the option "All vehicles". */
+  /** Adds the option "All vehicles" when there are several. */
   onSelectAll?: () => void;
   hasIcon?: boolean;
   canAddVehicle?: boolean;
@@ -35,7 +35,10 @@ export function VehicleSelector({
   const { t } = useTranslation();
   const isCompact = useIsCompactScreen();
   const [isOpen, setIsOpen] = useState(false);
-  const selectedVehicle = vehicles.find((vehicle) => vehicle.id === selectedVehicleId);
+  const hasSeveralVehicles = vehicles.length > 1;
+  const selectedVehicle = hasSeveralVehicles
+    ? vehicles.find((vehicle) => vehicle.id === selectedVehicleId)
+    : vehicles[0];
   const label = selectedVehicle?.name ?? t('common.allVehicles');
   const vehicleOptions = vehicles.map((vehicle) => createVehicleOption(vehicle, t));
   const allVehiclesOption: SelectOption<null> = {
@@ -61,8 +64,12 @@ export function VehicleSelector({
       <SelectSheet<string | null>
         isOpen={isOpen}
         title={t('common.vehicle')}
-        options={onSelectAll ? [allVehiclesOption, ...vehicleOptions] : vehicleOptions}
-        value={selectedVehicleId}
+        options={
+          onSelectAll && hasSeveralVehicles
+            ? [allVehiclesOption, ...vehicleOptions]
+            : vehicleOptions
+        }
+        value={selectedVehicle?.id ?? null}
         onSelect={(vehicleId) => (vehicleId === null ? onSelectAll?.() : onSelect(vehicleId))}
         onClose={() => setIsOpen(false)}
         footer={

@@ -151,3 +151,9 @@ describe('Done', () => {
     expect(await screen.findByText('Corolla, at 25,300 km')).toBeOnTheScreen();
   });
 });
+
+it('names the vehicle in the header when there is only one', async () => {
+  await renderApp({ route: '/maintenance' });
+
+  expect(screen.getByLabelText('Vehicle, Corolla')).toBeOnTheScreen();
+});
