@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { BackButton, type BackButtonProps } from './back-button';
 import { SCREEN_CONTENT_STYLE } from './screen-body';
 import { ScreenFooter } from './screen-footer';
 import { ScreenFrame, type ScreenHeaderProps } from './screen-frame';
+import { useShowToast } from './toast-provider';
 
 /** Keeps the rest of the focused field, and the hint or error below it, above the footer. */
 const FOCUSED_FIELD_MARGIN = SPACING.xxl + SPACING.lg;
@@ -27,6 +28,11 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(insets.bottom);
+  const showToast = useShowToast();
+
+  // An earlier toast would cover a field, and would seem to describe this form.
+  useEffect(() => showToast(null), [showToast]);
+
   return (
     <ScreenFrame
       title={title}

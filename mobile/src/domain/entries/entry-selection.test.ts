@@ -1,6 +1,12 @@
 import { buildEntry, buildFuelType, buildVehicle, VEHICLE_ID } from '../../../test/builders';
 import { createNewEntryInput, type EntryInputContext } from './entry-input';
-import { listChains, listFuelTypeOptions, selectFuelType, selectKind } from './entry-selection';
+import {
+  getFocusedChain,
+  listChains,
+  listFuelTypeOptions,
+  selectFuelType,
+  selectKind,
+} from './entry-selection';
 
 const DELETED = buildFuelType({ name: 'E85', deleted: true });
 const DIESEL = buildFuelType({ name: 'Diesel' });
@@ -70,4 +76,19 @@ describe('selectFuelType', () => {
 
     expect(selectFuelType(input, createContext({ kind: 'reev' }))).toBe(HOME);
   });
+});
+
+describe('getFocusedChain', () => {
+  it.each([
+    ['charge', 4000, 'evOdometer'],
+    ['charge', null, 'odometer'],
+    ['fuel', 4000, 'odometer'],
+  ] as const)(
+    'for kind %s and startEvOdometer %s returns %s',
+    (kind, startEvOdometer, expected) => {
+      const vehicle = buildVehicle({ kind: 'reev', startEvOdometer });
+
+      expect(getFocusedChain(vehicle, kind)).toBe(expected);
+    },
+  );
 });

@@ -40,6 +40,12 @@ export function listChains(vehicle: Vehicle, kind: EntryKind): OdometerChain[] {
   return kind === 'fuel' ? ['odometer', 'evOdometer'] : ['evOdometer', 'odometer'];
 }
 
+/** A REEV with a null `startEvOdometer` may have no electric odometer to read. */
+export function getFocusedChain(vehicle: Vehicle, kind: EntryKind): OdometerChain {
+  const hasEvOdometer = vehicle.kind === 'reev' && vehicle.startEvOdometer !== null;
+  return kind === 'charge' && hasEvOdometer ? 'evOdometer' : 'odometer';
+}
+
 /** Returns the selectable fuel types: the vehicle's default, then the most recently used. */
 export function listFuelTypeOptions(
   vehicle: Vehicle,

@@ -79,11 +79,20 @@ export function FuelTypePicker(): ReactElement {
             onPress={() => onChange(id)}
           />
         ))}
-        <Chip
-          label={t('entries.moreFuelTypes')}
-          trailingIcon={ChevronDown}
-          onPress={() => setIsSheetOpen(true)}
-        />
+        {options.length > CHIP_COUNT ? (
+          <Chip
+            label={t('entries.moreFuelTypes')}
+            trailingIcon={ChevronDown}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        ) : (
+          <Chip
+            icon={Plus}
+            label={t('common.add')}
+            accessibilityLabel={t('fuelTypes.add')}
+            onPress={openFuelTypeForm}
+          />
+        )}
       </ChipRow>
       <SelectSheet
         isOpen={isSheetOpen}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ENTRY_KIND_ICONS } from '../../components/entries/entry-kind-icons';
 import { SegmentedControl } from '../../components/ui/segmented-control';
-import { selectKind, selectVehicle } from '../../domain/entries/entry-selection';
+import { getFocusedChain, selectKind, selectVehicle } from '../../domain/entries/entry-selection';
 import { useEntryField, useEntryForm, useEntrySelector } from './entry-form-context';
 
 /** Renders nothing unless the vehicle is a REEV. */
@@ -27,9 +27,7 @@ export function KindSelector(): ReactElement | null {
       value={selectedKind}
       onChange={(kind) => {
         field.onChange(kind);
-        if (inputContext.savedEntry === null) {
-          form.setFocus(kind === 'fuel' ? 'odometer' : 'evOdometer');
-        }
+        if (inputContext.savedEntry === null) form.setFocus(getFocusedChain(vehicle, kind));
       }}
     />
   );

@@ -136,6 +136,12 @@ describe('vehicle and fuel type', () => {
     expect(screen.getByRole('button', { name: 'Add fuel type' })).toBeOnTheScreen();
   });
 
+  it('offers to add a fuel type without the sheet when every type has a chip', async () => {
+    await renderApp({ route, vehicles: [LEAF] });
+
+    expect(screen.getByRole('button', { name: 'Add fuel type' })).toBeOnTheScreen();
+  });
+
   it('selects a fuel type that was added from the picker', async () => {
     const { user } = await renderApp({ route });
 
@@ -155,4 +161,15 @@ it('loads the form on Retry after a failed read', async () => {
   await user.press(await screen.findByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByLabelText('Odometer')).toBeOnTheScreen();
+});
+
+it('hides the confirmation of the previous entry when the form opens', async () => {
+  const { user } = await openFormFromHistory();
+  await submitEntryForm(FILL_UP);
+  await screen.findByText(/^Entry saved/);
+
+  await user.press(screen.getByRole('button', { name: 'Add entry' }));
+  await screen.findByLabelText('Odometer');
+
+  expect(screen.queryByText(/^Entry saved/)).not.toBeOnTheScreen();
 });

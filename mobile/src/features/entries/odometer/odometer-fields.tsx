@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Columns } from '../../../components/ui/columns';
 import { Text } from '../../../components/ui/text';
-import { listChains, selectKind, selectVehicle } from '../../../domain/entries/entry-selection';
+import {
+  getFocusedChain,
+  listChains,
+  selectKind,
+  selectVehicle,
+} from '../../../domain/entries/entry-selection';
 import { SPACING } from '../../../theme/metrics';
 import { useEntryForm, useEntrySelector } from '../entry-form-context';
 import { OdometerConflictBanner } from './odometer-conflict-banner';
@@ -14,7 +19,8 @@ export function OdometerFields(): ReactElement {
   const { t } = useTranslation();
   const isNewEntry = useEntryForm().inputContext.savedEntry === null;
   const vehicle = useEntrySelector(selectVehicle);
-  const chains = listChains(vehicle, useEntrySelector(selectKind));
+  const kind = useEntrySelector(selectKind);
+  const chains = listChains(vehicle, kind);
 
   return (
     <View style={styles.fields}>
@@ -24,7 +30,7 @@ export function OdometerFields(): ReactElement {
             key={chain}
             chain={chain}
             nextField={chains[index + 1] ?? 'quantity'}
-            autoFocus={isNewEntry && index === 0}
+            autoFocus={isNewEntry && chain === getFocusedChain(vehicle, kind)}
           />
         ))}
       </Columns>
