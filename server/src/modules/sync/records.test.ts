@@ -63,7 +63,7 @@ describe.each(['postgres', 'memory'])('synced records on %s', (storage) => {
         note: '\u0001'.repeat(200),
         odometer: longNumber,
         evOdometer: longNumber,
-        quantity: longNumber,
+        quantity: 0.0012345678901234567,
         unitPrice: longNumber,
         totalCost: longNumber,
       }),
