@@ -7,7 +7,7 @@ import {
   VEHICLE_ID,
 } from '../../../test/builders';
 import { listRecords } from '../../../test/import/import-text';
-import { createTestDataContext } from '../../../test/test-database';
+import { createTestDataContext, seedRecords } from '../../../test/test-database';
 import { findRecord } from '../records/record-store';
 import { applyImport, undoImport, type ImportChanges } from './import-repository';
 
@@ -64,6 +64,15 @@ describe('undoImport', () => {
     undoImport(context, CHANGES);
 
     expect(listRecords(context, 'vehicle')).toMatchObject([{ kind: 'gas', startOdometer: 10_000 }]);
+  });
+
+  it('keeps a new vehicle to which another device has added an entry', async () => {
+    const context = await createImportedContext();
+    seedRecords(context.database, { entries: [buildEntry({ vehicleId: SECOND_VEHICLE_ID })] });
+
+    undoImport(context, CHANGES);
+
+    expect(findRecord(context.database, 'vehicle', SECOND_VEHICLE_ID)?.deleted).toBe(false);
   });
 
   it('writes tombstones that win over the imported records in a sync', async () => {

@@ -4,6 +4,9 @@ import { runInTransaction, type DataContext } from '../data-context';
 import { updateDeviceState } from '../device-state/device-state-repository';
 import { getRecordColumns, hasIdIn, RECORD_TABLES } from '../records/record-tables';
 import { updateRecord, writeRecords, type RecordEdit } from '../records/write-record';
+import { listOpenRemindersByVehicle } from '../reminders/reminders-repository';
+import { getServiceTotals } from '../service-records/service-records-repository';
+import { hasVehicleEntries } from '../vehicles/vehicles-repository';
 
 const IMPORTED_TYPES = ['fuelType', 'vehicle', 'entry', 'serviceRecord'] as const;
 type ImportedType = (typeof IMPORTED_TYPES)[number];
@@ -29,7 +32,12 @@ export function applyImport(dataContext: DataContext, changes: ImportChanges): v
 }
 
 /** Reads the records again, because a tombstone must be stamped later than the stored record. */
-function deleteRecords(context: DataContext, type: ImportedType, ids: readonly string[]): void {
+function deleteRecords(
+  context: DataContext,
+  type: ImportedType,
+  records: readonly { id: string }[],
+): void {
+  const ids = records.map(({ id }) => id);
   const tombstones = context.database
     .select(getRecordColumns(type))
     .from(RECORD_TABLES[type])
@@ -39,13 +47,26 @@ function deleteRecords(context: DataContext, type: ImportedType, ids: readonly s
   writeRecords(context, type, tombstones);
 }
 
+function isVehicleInUse({ database }: DataContext, vehicleId: string): boolean {
+  return (
+    hasVehicleEntries(database, vehicleId) ||
+    getServiceTotals(database, vehicleId).recordCount > 0 ||
+    listOpenRemindersByVehicle(database, vehicleId).length > 0
+  );
+}
+
 /** Reverses `applyImport` with tombstones, because the records may have been synchronized. */
 export function undoImport(dataContext: DataContext, changes: ImportChanges): void {
   runInTransaction(dataContext, (context) => {
-    for (const type of IMPORTED_TYPES) {
-      const ids = changes.newRecords[type].map((record) => record.id);
-      deleteRecords(context, type, ids);
+    for (const type of ['entry', 'serviceRecord', 'fuelType'] as const) {
+      deleteRecords(context, type, changes.newRecords[type]);
     }
+    // Another device may have added records to a new vehicle since the import.
+    const unusedVehicles = changes.newRecords.vehicle.filter(
+      ({ id }) => !isVehicleInUse(context, id),
+    );
+    deleteRecords(context, 'vehicle', unusedVehicles);
+
     for (const { id, previousSetup } of changes.vehicleUpdates) {
       updateRecord(context, 'vehicle', id, previousSetup);
     }
