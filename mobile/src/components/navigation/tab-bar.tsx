@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../theme/metrics';
@@ -20,6 +20,10 @@ const TABS = {
   statistics: { icon: ChartNoAxesColumn, labelKey: 'common.tabs.statistics' },
   more: { icon: Ellipsis, labelKey: 'common.tabs.more' },
 } as const;
+
+// VoiceOver ignores `tablist` and `tab`, and Android throws on `tabbar`.
+const TAB_BAR_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 interface TabBarProps {
   selectedRouteName: string | undefined;
@@ -44,7 +48,8 @@ export function TabBar({ selectedRouteName, onSelect }: TabBarProps): ReactEleme
 
   return (
     <View
-      role="tablist"
+      {...TAB_BAR_ROLE}
+      collapsable={false}
       style={[
         styles.bar,
         { backgroundColor: colors.surface, borderColor: colors.divider, paddingBottom },

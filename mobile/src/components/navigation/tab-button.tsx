@@ -23,15 +23,16 @@ export function TabButton({
 }: TabButtonProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = isSelected ? colors.accent.fill : colors.surface;
-  // On a compact screen a long label takes width from its neighbour.
-  const minWidth = useIsCompactScreen() ? '40%' : '50%';
+  // On a compact screen a long label takes width from its neighbour. A percentage minWidth
+  // would overflow, because Yoga resolves it against the whole bar and not against the parent.
+  const flexBasis = useIsCompactScreen() ? 'auto' : 0;
   return (
     <Touchable
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.button, { minWidth }]}
+      style={[styles.button, { flexBasis }]}
     >
       <View style={[styles.indicator, { backgroundColor }]}>
         <Icon size={22} color={isSelected ? colors.onAccent : colors.textSecondary} />
