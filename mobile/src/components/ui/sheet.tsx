@@ -1,20 +1,16 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices } from '../../platform/services';
-import { MOTION_DURATION_MS, RADII, SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme-provider';
+import { MOTION_DURATION_MS, SPACING } from '../../theme/metrics';
 import { InsideSheetContext, RegisterSheetContext } from './sheet-contexts';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
 import { Text } from './text';
 import { useShowToast } from './toast-provider';
+import { useAnnouncement } from './use-announcement';
+import { useBackButtonListener } from './use-back-button-listener';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
@@ -25,64 +21,73 @@ export interface SheetProps {
   onClose: () => void;
 }
 
+interface OpenSheetProps extends Omit<SheetProps, 'isOpen'> {
+  children: ReactNode;
+}
+
 /** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
-export function Sheet({
-  isOpen,
-  title,
-  onClose,
-  children,
-}: SheetProps & { children: ReactNode }): ReactElement {
-  const { colors } = useTheme();
+export function Sheet({ isOpen, ...props }: SheetProps & OpenSheetProps): ReactElement | null {
+  // Sheets are above all screens, so this one would cover a screen that a notification opens.
+  const isScreenFocused = useIsFocused();
+  return isOpen && isScreenFocused ? <OpenSheet {...props} /> : null;
+}
+
+/**
+ * Each opening has its own modal, because a modal that is still closing ignores `present()`.
+ * After this component unmounts, the library keeps the content until it has slid away.
+ */
+function OpenSheet({ title, onClose, children }: OpenSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { systemUi } = useServices();
   const showToast = useShowToast();
   const registerSheet = use(RegisterSheetContext);
   const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  useAnnouncement(title);
+  useBackButtonListener(() => modalRef.current?.dismiss());
 
   useEffect(() => {
-    if (!isOpen) return;
     const modal = modalRef.current;
     // The keyboard and an earlier toast would cover the sheet's buttons.
     Keyboard.dismiss();
     showToast(null);
     modal?.present();
-    isPresentedRef.current = true;
     const unregisterSheet = registerSheet?.();
-    const releaseBackButton = systemUi.interceptBackButton(() => modal?.dismiss());
 
     return () => {
-      releaseBackButton();
       unregisterSheet?.();
-      // dismiss() on a modal that the user already closed would block its next present().
-      if (isPresentedRef.current) modal?.dismiss();
-      isPresentedRef.current = false;
+      modal?.dismiss();
     };
-  }, [isOpen, registerSheet, showToast, systemUi]);
+  }, [registerSheet, showToast]);
+
+  function isUnmounted(): boolean {
+    return modalRef.current === null;
+  }
 
   function handleDismiss(): void {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
+    if (!isUnmounted()) onClose();
   }
 
   return (
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       topInset={insets.top + SPACING.xl}
       stackBehavior="push"
       animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          collapsable={false}
           onAccessibilityEscape={onClose}
+          // The second tap of a double tap would press whichever button is sliding past.
+          onStartShouldSetResponderCapture={isUnmounted}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
           <Text role="heading" variant="titleLarge">
@@ -95,35 +100,6 @@ export function Sheet({
   );
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      style={[props.style, { backgroundColor: colors.scrim }]}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.55}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint={null}
-    />
-  );
-}
-
-function SheetHandle(): ReactElement {
-  const { colors } = useTheme();
-  return <View style={[styles.handle, { backgroundColor: colors.inputBorder }]} />;
-}
-
 const styles = StyleSheet.create({
-  background: { borderRadius: RADII.sheet, borderBottomStartRadius: 0, borderBottomEndRadius: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.screen },
-  handle: {
-    width: 36,
-    height: 4,
-    alignSelf: 'center',
-    marginVertical: SPACING.md,
-    borderRadius: RADII.full,
-  },
 });
