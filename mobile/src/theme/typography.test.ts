@@ -1,4 +1,4 @@
-import { getTextStyle } from './typography';
+import { getMaximumFontScale, getTextStyle } from './typography';
 
 it('uses Bricolage Grotesque for Latin scripts', () => {
   expect(getTextStyle('headline', 'latin').fontFamily).toBe('BricolageGrotesque_700Bold');
@@ -14,4 +14,11 @@ it('uses the system font with a weight for other scripts', () => {
 
 it('increases the line height for scripts with stacked marks', () => {
   expect(getTextStyle('bodyLarge', 'tall').lineHeight).toBe(26);
+});
+
+it.each([
+  ['bodyLarge', 2],
+  ['display', 1.5],
+] as const)('scales %s text up to %d times', (variant, expected) => {
+  expect(getMaximumFontScale(variant)).toBe(expected);
 });

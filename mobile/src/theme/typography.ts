@@ -31,6 +31,11 @@ const TALL_SCRIPT_LINE_HEIGHT_RATIO = 1.6;
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
+/** Without a limit iOS scales text to 357%, at which one word is wider than the screen. */
+export function getMaximumFontScale(variant: TextVariant): number {
+  return variant === 'display' || variant === 'displaySmall' ? 1.5 : 2;
+}
+
 /** Bricolage Grotesque covers only Latin scripts; the others use the system font. */
 export function getTextStyle(variant: TextVariant, script: ScriptCategory): TextStyle {
   const { fontSize, lineHeight, fontWeight, letterSpacing } = TYPE_SCALE[variant];

@@ -7,6 +7,7 @@ import { useTheme } from '../../theme/theme-provider';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { useIsCompactScreen } from './use-is-compact-screen';
+import { useIsLargeText } from './use-is-large-text';
 
 interface ChipProps {
   label: string;
@@ -35,6 +36,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const isCompact = useIsCompactScreen();
+  const isLargeText = useIsLargeText();
   const color = isSelected ? colors.onInverseSurface : colors.textPrimary;
   const backgroundColor = isSelected ? colors.inverseSurface : colors.surface;
   return (
@@ -47,7 +49,7 @@ export function Chip({
       style={[styles.chip, isCompact && styles.compact, { backgroundColor }, style]}
     >
       {Icon && <Icon size={18} color={color} style={styles.icon} />}
-      <Text variant="labelLarge" color={color} numberOfLines={1}>
+      <Text variant="labelLarge" color={color} numberOfLines={isLargeText ? 2 : 1}>
         {label}
       </Text>
       {TrailingIcon && <TrailingIcon size={16} color={color} style={styles.icon} />}

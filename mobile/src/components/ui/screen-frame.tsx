@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MINIMUM_TOUCH_TARGET, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme-provider';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -28,10 +29,12 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const isTitleBesideActions = Boolean(actions) && !isLargeText;
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}>
-      <View style={styles.header}>
-        <View style={[styles.titleGroup, Boolean(actions) && styles.titleGroupBesideActions]}>
+      <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
+        <View style={[styles.titleGroup, isTitleBesideActions && styles.titleGroupBesideActions]}>
           {leading}
           {title !== undefined && (
             <Text role="heading" variant={titleVariant} maxFontSizeMultiplier={1.4}>
@@ -39,7 +42,9 @@ export function ScreenFrame({
             </Text>
           )}
         </View>
-        <View style={styles.actions}>{actions}</View>
+        <View style={[styles.actions, isTitleBesideActions && styles.actionsBesideTitle]}>
+          {actions}
+        </View>
       </View>
       {children}
     </View>
@@ -52,11 +57,20 @@ const styles = StyleSheet.create({
     minHeight: MINIMUM_TOUCH_TARGET + 2 * 6,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    columnGap: 6,
     paddingHorizontal: SPACING.screen,
     paddingVertical: 6,
   },
-  titleGroup: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  wrappingHeader: { flexWrap: 'wrap', alignContent: 'center' },
+  // Yoga never wraps the only flexible child of a row, so the title must be flexible too.
+  titleGroup: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   titleGroupBesideActions: { maxWidth: '62%' },
-  actions: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  actions: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  actionsBesideTitle: { flexBasis: 0 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '../../theme/theme-provider';
-import { getTextStyle, type TextVariant } from '../../theme/typography';
+import { getMaximumFontScale, getTextStyle, type TextVariant } from '../../theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,6 +26,7 @@ export function Text({
   const { colors, script, layoutDirection } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={getMaximumFontScale(variant)}
       {...textProps}
       style={[
         getTextStyle(variant, script),

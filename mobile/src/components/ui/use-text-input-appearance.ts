@@ -2,7 +2,7 @@ import type { TextInputProps } from 'react-native';
 
 import { MINIMUM_TOUCH_TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme-provider';
-import { getTextStyle, type TextVariant } from '../../theme/typography';
+import { getMaximumFontScale, getTextStyle, type TextVariant } from '../../theme/typography';
 
 /** Returns the props that theme a borderless text input which fills its row. */
 export function useTextInputAppearance(variant: TextVariant): TextInputProps {
@@ -11,6 +11,7 @@ export function useTextInputAppearance(variant: TextVariant): TextInputProps {
     keyboardAppearance: colorScheme,
     placeholderTextColor: colors.textSecondary,
     cursorColor: colors.accent.text,
+    maxFontSizeMultiplier: getMaximumFontScale(variant),
     style: {
       ...getTextStyle(variant, script),
       // A line height shifts the text of a single-line input on iOS.
@@ -23,8 +24,6 @@ export function useTextInputAppearance(variant: TextVariant): TextInputProps {
       color: colors.textPrimary,
       // Unlike Text, TextInput does not mirror its alignment.
       textAlign: layoutDirection === 'rtl' ? 'right' : 'left',
-      outlineStyle: 'solid',
-      outlineWidth: 0,
     },
   };
 }

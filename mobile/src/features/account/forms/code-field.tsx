@@ -61,7 +61,7 @@ export function CodeField<Values extends FieldValues, Output>({
           inputMode="numeric"
           caretHidden
           keyboardAppearance={colorScheme}
-          style={[StyleSheet.absoluteFill, styles.input, { color: colors.background }]}
+          style={[StyleSheet.absoluteFill, { color: colors.background }]}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -90,7 +90,6 @@ export function CodeField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  input: { outlineStyle: 'solid', outlineWidth: 0 },
   boxes: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'none' },
   box: { flex: 1, minHeight: 60, justifyContent: 'center', paddingHorizontal: 0 },
 });
