@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp, type RenderAppOptions } from '../render-app';
 
@@ -11,7 +11,8 @@ export async function openImportFile(
 
   /** Waits until the control is enabled, which it is not while the preview refreshes. */
   async function pressControl(name: string | RegExp, role = 'button') {
-    fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+    const control = await screen.findByRole(role, { name, disabled: false });
+    await act(async () => fireEvent.press(control));
   }
 
   app.fileAccess.setPickedFile({ name: 'log.csv', content, sizeBytes });
