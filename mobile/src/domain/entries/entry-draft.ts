@@ -34,7 +34,6 @@ import { selectFuelType, selectKind, selectVehicle } from './entry-selection';
 export interface EntryDraft extends ResolvedAmounts {
   vehicle: Vehicle;
   kind: EntryKind;
-  fuelType: FuelType | null;
   isFree: boolean;
   /** `amounts` in litres or kWh. */
   storedAmounts: Amounts;
@@ -129,7 +128,6 @@ export function createEntryDraft(input: EntryInput, context: EntryInputContext):
   return {
     vehicle: selectVehicle(input, context),
     kind,
-    fuelType,
     isFree,
     amounts,
     derivedField,

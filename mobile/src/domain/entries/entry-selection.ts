@@ -46,14 +46,18 @@ export function getFocusedChain(vehicle: Vehicle, kind: EntryKind): OdometerChai
   return kind === 'charge' && hasEvOdometer ? 'evOdometer' : 'odometer';
 }
 
+/** An entry keeps its own type, even if that was deleted or another device changed its energy. */
+function getOwnFuelTypeId(kind: EntryKind, savedEntry: Entry | null): string | null {
+  return savedEntry?.kind === kind ? savedEntry.fuelTypeId : null;
+}
+
 /** Returns the selectable fuel types: the vehicle's default, then the most recently used. */
 export function listFuelTypeOptions(
   vehicle: Vehicle,
   kind: EntryKind,
   { fuelTypes, savedEntry }: EntryInputContext,
 ): FuelType[] {
-  // An entry keeps its own type, even if that was deleted or another device changed its energy.
-  const ownTypeId = savedEntry?.kind === kind ? savedEntry.fuelTypeId : null;
+  const ownTypeId = getOwnFuelTypeId(kind, savedEntry);
   const options = fuelTypes.filter(
     ({ id, energy, deleted }) =>
       id === ownTypeId || (energy === ENERGY_BY_ENTRY_KIND[kind] && !deleted),
@@ -64,8 +68,19 @@ export function listFuelTypeOptions(
   ];
 }
 
+/** Returns null when there is no type to choose from. */
+export function selectFuelTypeId(input: EntryInput, context: EntryInputContext): string | null {
+  const kind = selectKind(input, context);
+  const ownTypeId = getOwnFuelTypeId(kind, context.savedEntry);
+  // Sync can deliver an entry before its fuel type, which is then not among the options.
+  if (ownTypeId !== null && input.fuelTypeId === ownTypeId) return ownTypeId;
+
+  const options = listFuelTypeOptions(selectVehicle(input, context), kind, context);
+  return (options.find(({ id }) => id === input.fuelTypeId) ?? options[0])?.id ?? null;
+}
+
+/** Also returns null while sync has not delivered the selected type. */
 export function selectFuelType(input: EntryInput, context: EntryInputContext): FuelType | null {
-  const vehicle = selectVehicle(input, context);
-  const options = listFuelTypeOptions(vehicle, selectKind(input, context), context);
-  return options.find(({ id }) => id === input.fuelTypeId) ?? options[0] ?? null;
+  const fuelTypeId = selectFuelTypeId(input, context);
+  return context.fuelTypes.find(({ id }) => id === fuelTypeId) ?? null;
 }

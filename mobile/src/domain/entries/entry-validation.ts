@@ -11,7 +11,7 @@ import { compareDistances } from '../units';
 import { AMOUNT_FIELDS } from './entry-amounts';
 import { createEntryDraft, type EntryDraft } from './entry-draft';
 import type { EntryInput, EntryInputContext } from './entry-input';
-import { listChains } from './entry-selection';
+import { listChains, selectFuelTypeId } from './entry-selection';
 
 export type EntryErrorCode =
   | 'required'
@@ -107,27 +107,29 @@ function validateReadings(
 /** A valid entry holds exactly the amounts that the form shows; nothing is calculated again. */
 export function validateEntry(input: EntryInput, context: ValidationContext): EntryValidation {
   const draft = createEntryDraft(input, context);
-  const { vehicle, kind, fuelType, readingsKm } = draft;
+  const { vehicle, kind, readingsKm } = draft;
   const { quantity, unitPrice, totalCost } = draft.storedAmounts;
   const { dateTime, full, missedPrevious } = input;
+  const fuelTypeId = selectFuelTypeId(input, context);
   const note = input.note.trim();
 
   const { errors: readingErrors, startReadings } = validateReadings(input, draft, context);
   const errors = { ...readingErrors, ...validateAmounts(draft, context.savedEntry) };
-  if (fuelType === null) errors.fuelTypeId = 'fuelTypeRequired';
+  if (fuelTypeId === null) errors.fuelTypeId = 'fuelTypeRequired';
   if (note.length > RECORD_LIMITS.noteLength) errors.note = 'tooLong';
   // A saved date is exempt, because the device that recorded it may have a faster clock.
   if (dateTime !== context.savedEntry?.dateTime && new Date(dateTime) > context.now) {
     errors.dateTime = 'futureDate';
   }
-  if (Object.keys(errors).length > 0 || fuelType === null || totalCost === null) return { errors };
+  if (Object.keys(errors).length > 0 || fuelTypeId === null || totalCost === null)
+    return { errors };
 
   const fields = {
     vehicleId: vehicle.id,
     kind,
     dateTime,
     ...readingsKm,
-    fuelTypeId: fuelType.id,
+    fuelTypeId,
     quantity,
     unitPrice,
     totalCost,

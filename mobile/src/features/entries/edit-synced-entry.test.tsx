@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { renderSignedInApp } from '../../../test/account-screens';
 import { returnToForeground } from '../../../test/app-state';
-import { buildCharge, buildEntry } from '../../../test/builders';
+import { buildCharge, buildEntry, buildFuelType } from '../../../test/builders';
 import { listStoredEntries, submitEntryForm } from '../../../test/entry-screens';
 import { renderApp } from '../../../test/render-app';
 import { createSignedInDevice } from '../../../test/sync-device';
 import { setUpSyncServer } from '../../../test/sync-server';
 import { updateSettings } from '../../data/settings/settings-repository';
+import { BUILT_IN_FUEL_TYPE_IDS } from '../../domain/built-in-fuel-types';
 
 const server = setUpSyncServer();
 
@@ -43,4 +44,32 @@ it('keeps an untouched reading when a sync changes the distance unit', async () 
 
   await screen.findByText('Entry saved');
   expect(listStoredEntries(database)).toMatchObject([{ odometer: 10_400, totalCost: 30 }]);
+});
+
+describe('an entry whose fuel type has not arrived', () => {
+  const entry = buildEntry({ fuelTypeId: buildFuelType().id });
+  const route = `/entries/${entry.id}`;
+
+  it('keeps its fuel type when another field is edited', async () => {
+    const { database } = await renderApp({ route, entries: [entry] });
+
+    await submitEntryForm({ Total: '30' });
+
+    await screen.findByText('Entry saved');
+    expect(listStoredEntries(database)).toMatchObject([
+      { fuelTypeId: entry.fuelTypeId, totalCost: 30 },
+    ]);
+  });
+
+  it('takes the fuel type that the user picks', async () => {
+    const { user, database } = await renderApp({ route, entries: [entry] });
+
+    await user.press(screen.getByRole('radio', { name: 'Fuel type, 95', checked: false }));
+    await submitEntryForm();
+
+    await screen.findByText('Entry saved');
+    expect(listStoredEntries(database)).toMatchObject([
+      { fuelTypeId: BUILT_IN_FUEL_TYPE_IDS.petrol95 },
+    ]);
+  });
 });

@@ -54,7 +54,8 @@ export function FuelTypePicker(): ReactElement {
     });
   }
 
-  if (selectedFuelType === null) {
+  const options = listFuelTypeOptions(vehicle, kind, inputContext);
+  if (options.length === 0) {
     return (
       <FieldFrame label={t('common.fuelType')} error={fieldState.error?.message}>
         <Chip icon={Plus} label={t('fuelTypes.add')} onPress={openFuelTypeForm} />
@@ -62,9 +63,10 @@ export function FuelTypePicker(): ReactElement {
     );
   }
 
-  const options = listFuelTypeOptions(vehicle, kind, inputContext);
   const chipOptions =
-    options.indexOf(selectedFuelType) < CHIP_COUNT ? options : [selectedFuelType, ...options];
+    selectedFuelType !== null && options.indexOf(selectedFuelType) >= CHIP_COUNT
+      ? [selectedFuelType, ...options]
+      : options;
 
   return (
     <>
@@ -75,7 +77,7 @@ export function FuelTypePicker(): ReactElement {
             role="radio"
             label={name}
             accessibilityLabel={`${t('common.fuelType')}, ${name}`}
-            isSelected={id === selectedFuelType.id}
+            isSelected={id === selectedFuelType?.id}
             onPress={() => onChange(id)}
           />
         ))}
@@ -103,7 +105,7 @@ export function FuelTypePicker(): ReactElement {
           description:
             defaultUnitPrice === null ? undefined : formatUnitPrice(defaultUnitPrice, kind),
         }))}
-        value={selectedFuelType.id}
+        value={selectedFuelType?.id}
         onSelect={onChange}
         onClose={() => setIsSheetOpen(false)}
         footer={<TextButton label={t('fuelTypes.add')} onPress={openFuelTypeForm} />}
