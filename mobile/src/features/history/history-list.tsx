@@ -1,5 +1,4 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useNavigation } from 'expo-router';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { ErrorState } from '../../components/ui/error-state';
 import { RowGroupItem } from '../../components/ui/row-group-item';
 import { ScreenBody } from '../../components/ui/screen-body';
 import { Skeleton } from '../../components/ui/skeleton';
+import { useLoadNextPage } from '../../components/ui/use-load-next-page';
 import type { HistoryFilterOptions } from '../../data/history/filter-options-repository';
 import type { HistoryFilters } from '../../data/history/history-filters';
 import { useHistoryQuery } from '../../data/history/history-hooks';
@@ -28,9 +28,9 @@ interface HistoryListProps {
 
 export function HistoryList({ filters, vehicles, onClearFilters }: HistoryListProps): ReactElement {
   const { t } = useTranslation();
-  const { data, isPending, isError, hasNextPage, fetchNextPage, refetch } =
-    useHistoryQuery(filters);
-  const navigation = useNavigation();
+  const historyQuery = useHistoryQuery(filters);
+  const loadNextPage = useLoadNextPage(historyQuery);
+  const { data, isPending, isError, refetch } = historyQuery;
   const rows = useMemo(() => createHistoryRows(data?.pages ?? []), [data]);
   const listRef = useRef<FlashListRef<HistoryRow>>(null);
   const namedVehicles = filters.vehicleId === null && vehicles.length > 1 ? vehicles : [];
@@ -38,11 +38,6 @@ export function HistoryList({ filters, vehicles, onClearFilters }: HistoryListPr
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [filters]);
-
-  // On a hidden screen the rows measure 0 in height, so the end is reached after every page.
-  function loadNextPage(): void {
-    if (hasNextPage && navigation.isFocused()) void fetchNextPage({ cancelRefetch: false });
-  }
 
   function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
     if (row.type === 'month') return <MonthHeader month={row.month} totalCost={row.totalCost} />;

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ServiceRecord, Vehicle } from '@tankwatt/contract';
-import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,12 +27,6 @@ export function ServiceHistoryList({
 }: ServiceHistoryListProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const navigation = useNavigation();
-
-  // The rows of a covered screen can measure 0 in height, which would load every page.
-  function handleEndReached(): void {
-    if (navigation.isFocused()) onEndReached();
-  }
 
   return (
     <FlashList
@@ -61,7 +54,7 @@ export function ServiceHistoryList({
       }
       // Otherwise a record that is added at the top is inserted above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={handleEndReached}
+      onEndReached={onEndReached}
       contentContainerStyle={styles.content}
     />
   );
