@@ -1,5 +1,6 @@
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // `require.context` exists only in Metro.
@@ -32,6 +33,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
 
+// FlashList renders again a frame after its first layout, outside `act`, only to call `onLoad`.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
+  useOnListLoad: () => ({ isLoaded: true }),
+}));
+
 jest.mock(
   '@gorhom/bottom-sheet/src/components/bottomSheet',
   () => jest.requireActual('./fake-bottom-sheet').FakeBottomSheet,
@@ -46,3 +52,14 @@ configure({ asyncUtilTimeout: 45_000 });
 
 // Query results reach components from a timer, outside the event that requested them.
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// react-query never cancels the delay before a retry, which would keep the Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+// The charts run a 500 ms animation that they do not stop when they unmount.
+Platform.constants.isDisableAnimations = true;
