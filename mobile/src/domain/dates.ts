@@ -16,6 +16,11 @@ export interface DateRange {
   endDate: IsoDate;
 }
 
+const FIRST_DATE: IsoDate = '0000-01-01';
+
+/** The latest date that a record can hold. */
+export const LAST_DATE: IsoDate = '9999-12-31';
+
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toIsoDate(instant: Date): IsoDate {
   return formatISO(instant, { representation: 'date' });
@@ -36,6 +41,11 @@ export function getRecordedDate(dateTime: string): IsoDate {
   return dateTime.slice(0, 10);
 }
 
+/** Returns `dateTime` without its UTC offset. */
+export function getLocalDateTime(dateTime: string): string {
+  return dateTime.slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
+}
+
 export function getIsoMonth(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }
@@ -43,8 +53,8 @@ export function getIsoMonth(date: IsoDate): IsoMonth {
 /** Stops at the limits of a four-digit year, because no record can hold a date beyond them. */
 export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
   const shiftedDate = addDays(parseISO(date), dayCount);
-  if (shiftedDate.getFullYear() < 0) return '0000-01-01';
-  return shiftedDate.getFullYear() > 9999 ? '9999-12-31' : toIsoDate(shiftedDate);
+  if (shiftedDate.getFullYear() < 0) return FIRST_DATE;
+  return shiftedDate.getFullYear() > 9999 ? LAST_DATE : toIsoDate(shiftedDate);
 }
 
 export function addMonthsToMonth(month: IsoMonth, monthCount: number): IsoMonth {

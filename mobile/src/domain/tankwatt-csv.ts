@@ -97,12 +97,6 @@ export function formatCsvUtcOffset(dateTime: string): string {
   return dateTime.endsWith('Z') ? 'UTC' : `UTC${dateTime.slice(-6)}`;
 }
 
-/** Returns the suffix of `Entry.dateTime` (`-07:00` or `Z`), or null when `cell` is invalid. */
-export function parseCsvUtcOffset(cell: string): string | null {
-  const match = /^UTC([+-](?:[01]\d|2[0-3]):[0-5]\d)?$/i.exec(cell.trim());
-  return match === null ? null : (match[1] ?? 'Z');
-}
-
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate as a formula. */
 export function addFormulaGuard(text: string): string {
   return FORMULA_PATTERN.test(text) ? `'${text}` : text;

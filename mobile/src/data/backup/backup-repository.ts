@@ -2,10 +2,7 @@ import type { RecordByType, RecordType } from '@tankwatt/contract';
 import { count, gt } from 'drizzle-orm';
 
 import type { Database } from '../../platform/database';
-import { getRecordColumns, hasIdIn, isNotDeleted, RECORD_TABLES } from '../records/record-tables';
-import { entries } from '../schema/entries';
-
-export type RecordVersion = Pick<RecordByType[RecordType], 'updatedAt' | 'deleted'>;
+import { getRecordColumns, RECORD_TABLES } from '../records/record-tables';
 
 const PAGE_SIZE = 500;
 
@@ -33,28 +30,4 @@ export function* iterateRecordPages(
     yield page;
     lastId = page[PAGE_SIZE - 1]?.id;
   }
-}
-
-export function getRecordVersions(
-  database: Database,
-  type: RecordType,
-  ids: readonly string[],
-): Map<string, RecordVersion> {
-  const table = RECORD_TABLES[type];
-  const rows = database
-    .select({ id: table.id, updatedAt: table.updatedAt, deleted: table.deleted })
-    .from(table)
-    .where(hasIdIn(table, ids))
-    .all();
-  return new Map(rows.map((row) => [row.id, row]));
-}
-
-export function hasEntries(database: Database): boolean {
-  const rows = database
-    .select({ id: entries.id })
-    .from(entries)
-    .where(isNotDeleted(entries))
-    .limit(1)
-    .all();
-  return rows.length > 0;
 }

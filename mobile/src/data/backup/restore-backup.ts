@@ -3,10 +3,15 @@ import { RECORD_TYPES, type RecordByType, type RecordType } from '@tankwatt/cont
 import type { Database } from '../../platform/database';
 import { runInTransaction, type DataContext } from '../data-context';
 import { updateDeviceState } from '../device-state/device-state-repository';
-import { findRecord, storeRecords } from '../records/record-store';
+import { hasEntries } from '../entries/entry-existence-repository';
+import {
+  findRecord,
+  getRecordVersions,
+  storeRecords,
+  type RecordVersion,
+} from '../records/record-store';
 import { writeRecords } from '../records/write-record';
 import type { Backup } from './backup-format';
-import { getRecordVersions, hasEntries, type RecordVersion } from './backup-repository';
 
 /** The actions whose result the user can see. */
 export const VISIBLE_RESTORE_ACTIONS = ['add', 'update', 'undelete', 'delete'] as const;

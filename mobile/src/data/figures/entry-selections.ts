@@ -6,9 +6,6 @@ import { DISTANCE_TOLERANCE_KM } from '../../domain/units';
 import { getInstantBounds } from '../records/entry-conditions';
 import { entries } from '../schema/entries';
 
-/** The end of a range that includes every later entry. */
-export const LAST_DATE = '9999-12-31';
-
 const { instantMs, localDate, odometer, evOdometer } = entries;
 const { kind, quantity, totalCost, full, missedPrevious } = entries;
 

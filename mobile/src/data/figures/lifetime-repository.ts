@@ -1,12 +1,12 @@
 import { count } from 'drizzle-orm';
 
+import { LAST_DATE } from '../../domain/dates';
 import { calculateCostPer100Km } from '../../domain/period-figures';
 import type { Database } from '../../platform/database';
 import { selectAmountSum } from '../records/amount-sum';
 import { isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';
 import { listVehicles } from '../vehicles/vehicles-repository';
-import { LAST_DATE } from './entry-selections';
 import { listRecentReadingsByVehicle } from './odometer-repository';
 
 export interface LifetimeFigures {

@@ -1,18 +1,13 @@
 import type { Vehicle } from '@tankwatt/contract';
 import { sql } from 'drizzle-orm';
 
-import type { IsoDate } from '../../domain/dates';
+import { LAST_DATE, type IsoDate } from '../../domain/dates';
 import { estimateOdometerReadings, type OdometerReading } from '../../domain/odometer';
 import type { Database } from '../../platform/database';
 import { ENTRY_SORT_KEYS } from '../records/entry-conditions';
 import { definePreparedQuery } from '../records/prepared-query';
 import { entries } from '../schema/entries';
-import {
-  getPeriodParameters,
-  LAST_DATE,
-  ODOMETER_COLUMNS,
-  PERIOD_ROW_IDS,
-} from './entry-selections';
+import { getPeriodParameters, ODOMETER_COLUMNS, PERIOD_ROW_IDS } from './entry-selections';
 
 const getOdometerEntriesQuery = definePreparedQuery((database) =>
   database

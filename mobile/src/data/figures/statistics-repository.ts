@@ -2,7 +2,7 @@ import type { EntryKind, Vehicle } from '@tankwatt/contract';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { ConsumptionEntry } from '../../domain/consumption';
-import type { DateRange } from '../../domain/dates';
+import { LAST_DATE, type DateRange } from '../../domain/dates';
 import type { PeriodEntry } from '../../domain/period-figures';
 import {
   calculateVehicleFigures,
@@ -21,7 +21,6 @@ import type { ListedVehicle } from '../vehicles/vehicles-repository';
 import {
   CONSUMPTION_COLUMNS,
   getPeriodParameters,
-  LAST_DATE,
   OPEN_INTERVAL_ROW_IDS,
   PERIOD_COLUMNS,
   PERIOD_ROW_IDS,

@@ -1,10 +1,11 @@
 import type { FuelType } from '@tankwatt/contract';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { hasFuelTypeEntries } from '../entries/entry-existence-repository';
 import { useLocalMutation } from '../local-mutation';
 import { useLocalQuery } from '../local-query';
 import { createRecord, updateRecord } from '../records/write-record';
-import { hasFuelTypeEntries, listFuelTypes } from './fuel-types-repository';
+import { listFuelTypes } from './fuel-types-repository';
 
 export type FuelTypeFields = Pick<FuelType, 'name' | 'energy' | 'defaultUnitPrice'>;
 

@@ -1,9 +1,8 @@
 import type { FuelType } from '@tankwatt/contract';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 
 import type { Database } from '../../platform/database';
-import { getRecordColumns, isNotDeleted } from '../records/record-tables';
-import { entries } from '../schema/entries';
+import { getRecordColumns } from '../records/record-tables';
 import { fuelTypes } from '../schema/fuel-types';
 
 /**
@@ -19,14 +18,4 @@ export function listFuelTypes(database: Database): FuelType[] {
       sql`case when ${fuelTypes.builtIn} then ${fuelTypes.id} else lower(${fuelTypes.name}) end`,
     )
     .all();
-}
-
-export function hasFuelTypeEntries(database: Database, fuelTypeId: string): boolean {
-  const rows = database
-    .select({ fuelTypeId: entries.fuelTypeId })
-    .from(entries)
-    .where(and(eq(entries.fuelTypeId, fuelTypeId), isNotDeleted(entries)))
-    .limit(1)
-    .all();
-  return rows.length > 0;
 }

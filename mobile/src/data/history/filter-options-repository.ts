@@ -1,6 +1,7 @@
 import { and, eq, exists } from 'drizzle-orm';
 
 import type { Database } from '../../platform/database';
+import { hasEntries } from '../entries/entry-existence-repository';
 import { isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';
 import { fuelTypes } from '../schema/fuel-types';
@@ -15,19 +16,13 @@ export interface HistoryFilterOptions {
 }
 
 export function getHistoryFilterOptions(database: Database): HistoryFilterOptions {
-  const [anyEntry] = database
-    .select({ id: entries.id })
-    .from(entries)
-    .where(isNotDeleted(entries))
-    .limit(1)
-    .all();
   const entriesOfFuelType = database
     .select({ fuelTypeId: entries.fuelTypeId })
     .from(entries)
     .where(and(isNotDeleted(entries), eq(entries.fuelTypeId, fuelTypes.id)));
 
   return {
-    hasEntries: anyEntry !== undefined,
+    hasEntries: hasEntries(database),
     vehicles: listVehicles(database),
     fuelTypes: database
       .select({ id: fuelTypes.id, name: fuelTypes.name })

@@ -2,11 +2,11 @@ import type { Vehicle } from '@tankwatt/contract';
 
 import { runInTransaction, type DataContext } from '../data-context';
 import { updateDeviceState } from '../device-state/device-state-repository';
+import { hasVehicleEntries } from '../entries/entry-existence-repository';
 import { getRecordColumns, hasIdIn, RECORD_TABLES } from '../records/record-tables';
 import { updateRecord, writeRecords, type RecordEdit } from '../records/write-record';
 import { listOpenRemindersByVehicle } from '../reminders/reminders-repository';
 import { getServiceTotals } from '../service-records/service-records-repository';
-import { hasVehicleEntries } from '../vehicles/vehicles-repository';
 
 const IMPORTED_TYPES = ['fuelType', 'vehicle', 'entry', 'serviceRecord'] as const;
 type ImportedType = (typeof IMPORTED_TYPES)[number];

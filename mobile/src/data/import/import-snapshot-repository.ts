@@ -4,17 +4,14 @@ import { and, between, eq } from 'drizzle-orm';
 import type { DateRange } from '../../domain/dates';
 import type { OdometerBounds, OdometerChain } from '../../domain/odometer-order';
 import type { Database } from '../../platform/database';
+import { hasVehicleEntries } from '../entries/entry-existence-repository';
 import { getAdjacentReadings } from '../entries/odometer-order-repository';
 import { listFuelTypes } from '../fuel-types/fuel-types-repository';
 import { getInstantBounds } from '../records/entry-conditions';
 import { isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';
 import { serviceRecords } from '../schema/service-records';
-import {
-  hasVehicleEntries,
-  listVehicles,
-  type ListedVehicle,
-} from '../vehicles/vehicles-repository';
+import { listVehicles, type ListedVehicle } from '../vehicles/vehicles-repository';
 
 /** The fields by which an import recognizes a record that is already stored. */
 export type EntryIdentity = Pick<

@@ -4,7 +4,9 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../../platform/database';
 import { deriveEntryColumns } from './entry-columns';
-import { getRecordColumns, RECORD_TABLES } from './record-tables';
+import { getRecordColumns, hasIdIn, RECORD_TABLES } from './record-tables';
+
+export type RecordVersion = Pick<RecordByType[RecordType], 'updatedAt' | 'deleted'>;
 
 type Row = Record<string, unknown>;
 
@@ -24,6 +26,32 @@ export function findRecord<Type extends RecordType>(
     .where(eq(table.id, id))
     .all();
   return (record as RecordByType[Type] | undefined) ?? null;
+}
+
+/** Like `findRecord`, but throws for an unknown `id`. */
+export function getRecord<Type extends RecordType>(
+  database: Database,
+  type: Type,
+  id: string,
+): RecordByType[Type] {
+  const record = findRecord(database, type, id);
+  if (record === null) throw new Error(`No ${type} record has id ${id}`);
+  return record;
+}
+
+/** Returns the stored version of each of `ids` that has one, by id. */
+export function getRecordVersions(
+  database: Database,
+  type: RecordType,
+  ids: readonly string[],
+): Map<string, RecordVersion> {
+  const table = RECORD_TABLES[type];
+  const rows = database
+    .select({ id: table.id, updatedAt: table.updatedAt, deleted: table.deleted })
+    .from(table)
+    .where(hasIdIn(table, ids))
+    .all();
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 /**

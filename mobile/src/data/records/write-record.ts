@@ -1,10 +1,8 @@
 import type { RecordByType, RecordType } from '@tankwatt/contract';
 
-import type { Database } from '../../platform/database';
 import { runInTransaction, type DataContext } from '../data-context';
 import { estimateServerTimeMs } from '../sync/sync-state-repository';
-import { findRecord, storeRecords } from './record-store';
-import { hasIdIn, RECORD_TABLES } from './record-tables';
+import { getRecord, getRecordVersions, storeRecords } from './record-store';
 
 /** The fields that a user can edit. */
 export type RecordFields<Type extends RecordType> = Omit<
@@ -27,31 +25,19 @@ export function writeRecords<Type extends RecordType>(
   runInTransaction(context, ({ database, clock }) => {
     const serverTimeMs = estimateServerTimeMs({ database, clock });
     const records = edits as readonly RecordByType[Type][];
-    const storedTimesMs = getStoredTimesMs(
+    const storedVersions = getRecordVersions(
       database,
       type,
       records.map((record) => record.id),
     );
     const stampedRecords = records.map((record) => {
-      const timeMs = Math.max(serverTimeMs, (storedTimesMs.get(record.id) ?? 0) + 1);
+      const storedVersion = storedVersions.get(record.id);
+      const storedTimeMs = storedVersion === undefined ? 0 : Date.parse(storedVersion.updatedAt);
+      const timeMs = Math.max(serverTimeMs, storedTimeMs + 1);
       return { ...record, updatedAt: new Date(timeMs).toISOString() };
     });
     storeRecords(database, type, stampedRecords, { dirty: true });
   });
-}
-
-function getStoredTimesMs(
-  database: Database,
-  type: RecordType,
-  ids: string[],
-): Map<string, number> {
-  const table = RECORD_TABLES[type];
-  const rows = database
-    .select({ id: table.id, updatedAt: table.updatedAt })
-    .from(table)
-    .where(hasIdIn(table, ids))
-    .all();
-  return new Map(rows.map((row) => [row.id, Date.parse(row.updatedAt)]));
 }
 
 /** Returns the id of the new record. */
@@ -72,7 +58,6 @@ export function updateRecord<Type extends RecordType>(
   id: string,
   changes: Partial<Omit<RecordByType[Type], 'id' | 'updatedAt'>>,
 ): void {
-  const storedRecord = findRecord(context.database, type, id);
-  if (storedRecord === null) throw new Error(`No ${type} record has id ${id}`);
+  const storedRecord = getRecord(context.database, type, id);
   writeRecords(context, type, [{ ...storedRecord, ...changes }]);
 }

@@ -6,7 +6,7 @@ import {
   type LoggedService,
 } from '../../domain/reminders/successor';
 import type { DataContext } from '../data-context';
-import { findRecord } from '../records/record-store';
+import { findRecord, getRecord } from '../records/record-store';
 import { updateRecord, writeRecords } from '../records/write-record';
 
 /**
@@ -18,8 +18,7 @@ export function completeReminder(
   reminderId: string,
   service: LoggedService | null = null,
 ): void {
-  const reminder = findRecord(context.database, 'reminder', reminderId);
-  if (reminder === null) throw new Error(`No reminder record has id ${reminderId}`);
+  const reminder = getRecord(context.database, 'reminder', reminderId);
   if (reminder.state === 'done') {
     rescheduleSuccessor(context, reminderId, null, service);
     return;

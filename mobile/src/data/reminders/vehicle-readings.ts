@@ -1,9 +1,8 @@
 import type { Vehicle } from '@tankwatt/contract';
 
-import type { IsoDate } from '../../domain/dates';
+import { LAST_DATE, type IsoDate } from '../../domain/dates';
 import { getLatestReading, type VehicleReadings } from '../../domain/reminders/vehicle-progress';
 import type { Database } from '../../platform/database';
-import { LAST_DATE } from '../figures/entry-selections';
 import { listRecentReadingsByVehicle } from '../figures/odometer-repository';
 import { findRecord } from '../records/record-store';
 import { listServiceReadings } from '../service-records/service-records-repository';

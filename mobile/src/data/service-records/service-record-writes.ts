@@ -1,4 +1,4 @@
-import { findRecord } from '../records/record-store';
+import { getRecord } from '../records/record-store';
 import type { DataContext } from '../data-context';
 import { createRecord, updateRecord, type RecordFields } from '../records/write-record';
 import { completeReminder, rescheduleSuccessor } from '../reminders/reminder-completion';
@@ -17,8 +17,7 @@ export function updateServiceRecord(
   id: string,
   changes: Partial<ServiceRecordFields>,
 ): void {
-  const previousRecord = findRecord(context.database, 'serviceRecord', id);
-  if (previousRecord === null) throw new Error(`No serviceRecord record has id ${id}`);
+  const previousRecord = getRecord(context.database, 'serviceRecord', id);
   // Restores a record that another device deleted while the form was open.
   updateRecord(context, 'serviceRecord', id, { ...changes, deleted: false });
 

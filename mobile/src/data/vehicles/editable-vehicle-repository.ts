@@ -3,10 +3,10 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { DatedReading, OdometerChain } from '../../domain/odometer-order';
 import type { Database } from '../../platform/database';
+import { hasVehicleEntries } from '../entries/entry-existence-repository';
 import { findRecord } from '../records/record-store';
 import { isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';
-import { hasVehicleEntries } from './vehicles-repository';
 
 /** A vehicle with the facts about its entries that limit an edit. */
 export interface EditableVehicle {

@@ -1,12 +1,10 @@
 import type { Vehicle } from '@tankwatt/contract';
-import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../platform/database';
 import type { DataContext } from '../data-context';
 import { getDeviceState, updateDeviceState } from '../device-state/device-state-repository';
 import { getRecordColumns, isNotDeleted } from '../records/record-tables';
 import { createRecord, type RecordFields } from '../records/write-record';
-import { entries } from '../schema/entries';
 import { vehicles } from '../schema/vehicles';
 
 export interface ListedVehicle extends Vehicle {
@@ -40,16 +38,6 @@ export function getVehicleSelection(database: Database): VehicleSelection {
   const selectedVehicle =
     activeVehicles.find((vehicle) => vehicle.id === selectedVehicleId) ?? activeVehicles[0] ?? null;
   return { vehicles: allVehicles, activeVehicles, selectedVehicle };
-}
-
-export function hasVehicleEntries(database: Database, vehicleId: string): boolean {
-  const rows = database
-    .select({ id: entries.id })
-    .from(entries)
-    .where(and(eq(entries.vehicleId, vehicleId), isNotDeleted(entries)))
-    .limit(1)
-    .all();
-  return rows.length > 0;
 }
 
 export type NewVehicle = Omit<RecordFields<'vehicle'>, 'archived' | 'createdAt'>;

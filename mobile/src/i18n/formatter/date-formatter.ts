@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import {
   countDaysBetween,
+  getLocalDateTime,
   toRecordedDateTime,
   type DateRange,
   type IsoDate,
@@ -65,6 +66,13 @@ export function createDateFormatter(
     return getDateFormat(DATE_STYLES[style]).format(new Date(date));
   }
 
+  function formatMonth(month: IsoMonth, style: keyof typeof MONTH_STYLES): string {
+    // CLDR gives a Greek month in the genitive unless a year follows it.
+    if (style === 'long' && locale.startsWith('el'))
+      return formatMonth(month, 'withYear').replace(/\s\d+$/, '');
+    return getDateFormat(MONTH_STYLES[style]).format(new Date(`${month}-01`));
+  }
+
   function formatRelativeDate(date: IsoDate, today: IsoDate): string {
     const ageInDays = countDaysBetween(date, today);
     if (ageInDays === 0) return t('common.today');
@@ -80,16 +88,14 @@ export function createDateFormatter(
       minute: '2-digit',
     };
     if (uses24HourClock !== null) options.hourCycle = uses24HourClock ? 'h23' : 'h12';
-    const localFields = dateTime.slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
-    return getDateFormat(options).format(new Date(`${localFields}Z`));
+    return getDateFormat(options).format(new Date(`${getLocalDateTime(dateTime)}Z`));
   }
 
   return {
     formatDate,
     formatRelativeDate,
     formatRecordedTime,
-    formatMonth: (month, style) =>
-      getDateFormat(MONTH_STYLES[style]).format(new Date(`${month}-01`)),
+    formatMonth,
     formatDateRange: ({ startDate, endDate }) =>
       t('common.range', {
         start: formatDate(startDate, 'medium'),

@@ -6,7 +6,7 @@ import {
   type ReportEntry,
 } from '../../../data/reports/reports-repository';
 import { mapInChunks, type ProgressListener } from '../../../domain/chunked-work';
-import { getRecordedDate } from '../../../domain/dates';
+import { getLocalDateTime, getRecordedDate } from '../../../domain/dates';
 import { roundMoney } from '../../../domain/money';
 import {
   addFormulaGuard,
@@ -67,7 +67,7 @@ export async function writeCsv(
   function serializeEntry(entry: ReportEntry): string {
     const cells: Record<CsvColumn, CsvCell> = {
       date: getRecordedDate(entry.dateTime),
-      time: entry.dateTime.slice('YYYY-MM-DDT'.length, 'YYYY-MM-DDTHH:mm:ss'.length),
+      time: getLocalDateTime(entry.dateTime).slice('YYYY-MM-DDT'.length),
       utcOffset: formatCsvUtcOffset(entry.dateTime),
       vehicle: addFormulaGuard(report.vehicle.name),
       fuelType: addFormulaGuard(entry.fuelTypeName),

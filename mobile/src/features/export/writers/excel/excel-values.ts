@@ -1,8 +1,10 @@
 import type { CellValue } from 'exceljs';
 
+import { getLocalDateTime } from '../../../../domain/dates';
+
 /** Excel has no time zones and exceljs writes UTC, so the recorded local time is passed as UTC. */
 export function toDateTimeCell(dateTime: string): Date {
-  return new Date(`${dateTime.slice(0, 'YYYY-MM-DDTHH:mm:ss'.length)}Z`);
+  return new Date(`${getLocalDateTime(dateTime)}Z`);
 }
 
 /** Excel decodes `_x0041_` in text as `A`, and exceljs does not escape such sequences. */
