@@ -1,10 +1,11 @@
 import {
   keepPreviousData,
   useQuery,
+  useQueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Database } from '../platform/database';
 import { useDataContext } from './data-provider';
@@ -41,4 +42,13 @@ export function useLocalValue<Data extends object>(
   const { database } = useDataContext();
   const [initialValue] = useState(() => read(database));
   return useLocalQuery(key, read).data ?? initialValue;
+}
+
+/** Returns a function that refreshes only the local queries whose key starts with `name`. */
+export function useRefreshLocalQueries(name: string): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () => queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_SCOPE, name] }),
+    [queryClient, name],
+  );
 }

@@ -57,8 +57,8 @@ export async function reconcileNotifications(
       !isSameNotification(marker, undeliveredMarkers.get(marker.reminderId)),
   );
 
-  await waitForAll(obsoleteIds.map((id) => cancelNotification(context, id)));
-  await waitForAll(
+  await waitUntilAllSettled(obsoleteIds.map((id) => cancelNotification(context, id)));
+  await waitUntilAllSettled(
     changedMarkers.map((marker) => scheduleNotification(context, marker, pendingIds)),
   );
 }
@@ -125,7 +125,7 @@ async function scheduleNotification(
 }
 
 /** Unlike `Promise.all`, rejects only after every operation has settled. */
-async function waitForAll(operations: Promise<void>[]): Promise<void> {
+async function waitUntilAllSettled(operations: Promise<void>[]): Promise<void> {
   await Promise.allSettled(operations);
   await Promise.all(operations);
 }

@@ -1,18 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDataChangeListener } from '../data/data-changes';
 import { useDataContext } from '../data/data-provider';
-import { LOCAL_QUERY_SCOPE } from '../data/local-query';
-import { NOTIFICATION_MARKER_QUERY_NAME } from '../data/reminders/reminders-hooks';
+import { useRefreshNotificationMarkers } from '../data/reminders/reminders-hooks';
 import { useFormatter } from '../i18n/localization-provider';
 import { useServices } from '../platform/services';
 import { useForegroundListener } from '../platform/use-foreground-listener';
 import { useNotificationPermissionQuery } from './permission-hooks';
 import { reconcileNotifications, type ReconcileOptions } from './reconcile-notifications';
-
-const MARKER_QUERY_KEY = [LOCAL_QUERY_SCOPE, NOTIFICATION_MARKER_QUERY_NAME];
 
 /** Reconciles at launch, on foreground, and when the data, language, units or permission change. */
 export function useNotificationReconciliation(): void {
@@ -20,7 +16,7 @@ export function useNotificationReconciliation(): void {
   const formatter = useFormatter();
   const { database, clock } = useDataContext();
   const { notifier, crashReporter } = useServices();
-  const queryClient = useQueryClient();
+  const refreshMarkers = useRefreshNotificationMarkers();
   const permissionQuery = useNotificationPermissionQuery();
   const isDenied = permissionQuery.data?.granted === false;
   const lastRunRef = useRef(Promise.resolve());
@@ -29,10 +25,10 @@ export function useNotificationReconciliation(): void {
     (options: ReconcileOptions) => {
       lastRunRef.current = lastRunRef.current
         .then(() => reconcileNotifications({ database, clock, notifier, t, formatter }, options))
-        .then(() => queryClient.invalidateQueries({ queryKey: MARKER_QUERY_KEY }))
+        .then(refreshMarkers)
         .catch((error: unknown) => crashReporter.reportError(error));
     },
-    [database, clock, notifier, t, formatter, queryClient, crashReporter],
+    [database, clock, notifier, t, formatter, refreshMarkers, crashReporter],
   );
 
   useEffect(() => enqueueRun({ reschedulesAll: true }), [enqueueRun, isDenied]);

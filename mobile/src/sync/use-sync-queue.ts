@@ -1,11 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { usePublishDataChange } from '../data/data-changes';
 import { useRefreshSyncQueries } from '../data/sync/sync-hooks';
 import { isSignedIn } from '../data/sync/sync-state-repository';
-import { useServices } from '../platform/services';
-import { ApiError } from './api/api-error';
-import { QUEUE_RETRY_OPTIONS } from './api/retry-policy';
+import { useQueueQuery } from './api/use-queue-query';
 import type { SyncClient } from './sync-client';
 
 export interface SyncQueue {
@@ -17,34 +13,21 @@ export interface SyncQueue {
   requestSync: () => Promise<void>;
 }
 
-/** Runs the engine through react-query, which pauses it offline and retries it with backoff. */
 export function useSyncQueue(client: SyncClient | null): SyncQueue {
-  const { crashReporter } = useServices();
   const publishDataChange = usePublishDataChange();
   const refreshSyncQueries = useRefreshSyncQueries();
 
-  async function runSync(): Promise<null> {
-    if (client === null) return null;
+  async function runSync(): Promise<void> {
+    if (client === null) return;
     try {
       await client.engine.runSync();
-      return null;
-    } catch (error) {
-      if (!(error instanceof ApiError)) crashReporter.reportError(error);
-      throw error;
     } finally {
       const hasChangedRecords = client.engine.getProgress().pulledCount > 0;
       await (hasChangedRecords ? publishDataChange('sync') : refreshSyncQueries());
     }
   }
 
-  const { refetch, fetchStatus, failureReason } = useQuery<null, Error>({
-    ...QUEUE_RETRY_OPTIONS,
-    queryKey: ['sync'],
-    queryFn: runSync,
-    enabled: false,
-    // `refetch` replaces a scheduled retry only if the query has data.
-    initialData: null,
-  });
+  const { refetch, fetchStatus, failureReason } = useQueueQuery('sync', runSync);
 
   function getActivity(): SyncQueue['activity'] {
     if (fetchStatus === 'idle') return failureReason === null ? 'idle' : 'refused';

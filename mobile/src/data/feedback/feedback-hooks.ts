@@ -1,7 +1,7 @@
-import { useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { useLocalMutation } from '../local-mutation';
-import { LOCAL_QUERY_SCOPE, useLocalQuery } from '../local-query';
+import { useLocalQuery, useRefreshLocalQueries } from '../local-query';
 import {
   deleteFeedbackItem,
   insertFeedbackItem,
@@ -12,15 +12,14 @@ import {
   type FeedbackItem,
 } from './feedback-repository';
 
-const FEEDBACK_ITEMS_KEY = 'feedbackItems';
+const FEEDBACK_QUERY_NAME = 'feedbackItems';
 
 export function useFeedbackItemsQuery(): UseQueryResult<FeedbackItem[]> {
-  return useLocalQuery([FEEDBACK_ITEMS_KEY], listFeedbackItems);
+  return useLocalQuery([FEEDBACK_QUERY_NAME], listFeedbackItems);
 }
 
 export function useRefreshFeedbackItems(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_SCOPE, FEEDBACK_ITEMS_KEY] });
+  return useRefreshLocalQueries(FEEDBACK_QUERY_NAME);
 }
 
 export function useQueueFeedbackMutation(): UseMutationResult<void, Error, FeedbackFields> {

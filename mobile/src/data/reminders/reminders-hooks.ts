@@ -4,7 +4,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { ReminderStatus } from '../../domain/reminders/status';
 import { useToday } from '../../platform/use-today';
 import { useLocalMutation } from '../local-mutation';
-import { useLocalQuery } from '../local-query';
+import { useLocalQuery, useRefreshLocalQueries } from '../local-query';
 import { findRecord } from '../records/record-store';
 import { createRecord, updateRecord, type RecordFields } from '../records/write-record';
 import { findNotificationMarker, type NotificationMarker } from './notification-markers-repository';
@@ -14,7 +14,7 @@ import { findLatestOdometerKm } from './vehicle-readings';
 
 type ReminderFields = RecordFields<'reminder'>;
 
-export const NOTIFICATION_MARKER_QUERY_NAME = 'notificationMarker';
+const NOTIFICATION_MARKER_QUERY_NAME = 'notificationMarker';
 
 /** A null `vehicleId` selects every vehicle. */
 export function useReminderStatusesQuery(
@@ -46,6 +46,10 @@ export function useNotificationMarkerQuery(
   return useLocalQuery([NOTIFICATION_MARKER_QUERY_NAME, reminderId], (database) =>
     reminderId === null ? null : findNotificationMarker(database, reminderId),
   );
+}
+
+export function useRefreshNotificationMarkers(): () => Promise<void> {
+  return useRefreshLocalQueries(NOTIFICATION_MARKER_QUERY_NAME);
 }
 
 export function useLatestOdometerQuery(vehicleId: string): UseQueryResult<number | null> {

@@ -1,8 +1,7 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { type UseQueryResult } from '@tanstack/react-query';
 
 import type { Database } from '../../platform/database';
-import { LOCAL_QUERY_SCOPE, useLocalQuery } from '../local-query';
+import { useLocalQuery, useRefreshLocalQueries } from '../local-query';
 import {
   countChanges,
   listRejectedChanges,
@@ -11,7 +10,7 @@ import {
 } from './push-repository';
 import { getSyncState, type SyncState } from './sync-state-repository';
 
-const SYNC_QUERY_SCOPE = 'sync';
+const SYNC_QUERY_NAME = 'sync';
 const REJECTED_CHANGE_LIMIT = 20;
 
 export type SyncOverview = SyncState & ChangeCounts;
@@ -24,20 +23,16 @@ function getSyncOverview(database: Database): SyncOverview {
 }
 
 export function useSyncOverviewQuery(): UseQueryResult<SyncOverview> {
-  return useLocalQuery([SYNC_QUERY_SCOPE, 'overview'], getSyncOverview);
+  return useLocalQuery([SYNC_QUERY_NAME, 'overview'], getSyncOverview);
 }
 
 export function useRejectedChangesQuery(): UseQueryResult<RejectedChange[]> {
-  return useLocalQuery([SYNC_QUERY_SCOPE, 'rejected'], (database) =>
+  return useLocalQuery([SYNC_QUERY_NAME, 'rejected'], (database) =>
     listRejectedChanges(database, REJECTED_CHANGE_LIMIT),
   );
 }
 
 /** Returns a function that refreshes these queries alone, for a sync that changed no record. */
 export function useRefreshSyncQueries(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return useCallback(
-    () => queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_SCOPE, SYNC_QUERY_SCOPE] }),
-    [queryClient],
-  );
+  return useRefreshLocalQueries(SYNC_QUERY_NAME);
 }

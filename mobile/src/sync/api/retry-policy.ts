@@ -19,9 +19,3 @@ export function calculateRetryDelayMs(retryIndex: number, error: unknown): numbe
   const retryAfterSeconds = error instanceof ApiError ? (error.retryAfterSeconds ?? 0) : 0;
   return Math.max(backoffMs * (1 - Math.random() / 2), retryAfterSeconds * 1000);
 }
-
-/** react-query options for a queue, which retries until it succeeds or is refused. */
-export const QUEUE_RETRY_OPTIONS = {
-  retry: (_retryIndex: number, error: unknown): boolean => isRetryableError(error),
-  retryDelay: calculateRetryDelayMs,
-};
