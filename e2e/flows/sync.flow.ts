@@ -1,6 +1,7 @@
 import { startTestServer, type TestServer } from '../../server/test/test-server';
-import { clickButton, fillField, submitCredentials } from '../support/account-page';
+import { submitCredentials } from '../support/account-page';
 import { expect, test } from '../support/app-test';
+import { clickButton, fillFields } from '../support/user-actions';
 
 const EMAIL = 'driver@example.com';
 let server: TestServer;
@@ -23,7 +24,7 @@ test('check 11: a vehicle added on one device appears on another', async ({
     await clickButton(deviceA, 'Create account');
     await submitCredentials(deviceA, EMAIL, 'Create account');
     await expect(deviceA.getByText('Check your email')).toBeVisible();
-    await fillField(deviceA, 'Code', server.getLatestCode(EMAIL));
+    await fillFields(deviceA, { Code: server.getLatestCode(EMAIL) });
     await expect(deviceA.getByRole('button', { name: 'Sync now' })).toBeEnabled();
     await clickButton(deviceA, 'Back');
   });
@@ -31,8 +32,7 @@ test('check 11: a vehicle added on one device appears on another', async ({
   await test.step('device A adds a vehicle, which syncs by itself', async () => {
     await deviceA.getByRole('button', { name: /^Vehicles/ }).click();
     await clickButton(deviceA, 'Add vehicle');
-    await fillField(deviceA, 'Name', 'Octavia');
-    await fillField(deviceA, 'Odometer', '10000');
+    await fillFields(deviceA, { Name: 'Octavia', Odometer: '10000' });
     await clickButton(deviceA, 'Add Octavia');
     await expect(deviceA.getByText('Octavia')).toBeVisible();
     await clickButton(deviceA, 'Back');

@@ -1,9 +1,9 @@
 import { buildEntry, buildVehicle } from '../../mobile/test/builders';
 import { seedSession } from '../../mobile/test/seed-session';
 import { startTestServer, type TestServer } from '../../server/test/test-server';
-import { clickButton, fillField } from '../support/account-page';
 import type { AppScenario } from '../support/preview-page';
 import { test } from '../support/screenshot-test';
+import { clickButton, fillFields } from '../support/user-actions';
 
 const EMAIL = 'driver@example.com';
 const LONG_EMAIL = 'maximiliane.von-hohenzollern@fuhrpark.example.com';
@@ -105,7 +105,7 @@ test('account with failed changes, and its deletion', async ({ page, openApp, ca
   await clickButton(page, 'Delete account');
   await capture('account/delete');
 
-  await fillField(page, 'Password', 'wrong password');
+  await fillFields(page, { Password: 'wrong password' });
   await clickButton(page, 'Delete account');
   await page.getByRole('alert').waitFor();
   await capture('account/delete-refused');

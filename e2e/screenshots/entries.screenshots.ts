@@ -3,16 +3,11 @@ import type { Page } from '@playwright/test';
 import { BUILT_IN_FUEL_TYPES } from '../../mobile/src/domain/built-in-fuel-types';
 import { buildEntry, buildVehicle } from '../../mobile/test/builders';
 import { expect, test } from '../support/screenshot-test';
+import { fillFields } from '../support/user-actions';
 
 const route = '/entries/new';
 const ENTRY = buildEntry({ evOdometer: 4200, unitPrice: 1.769, totalCost: 70.76 });
 const REEV = buildVehicle({ name: 'Deepal S07', kind: 'reev', startEvOdometer: 4000 });
-
-async function fillFields(page: Page, textsByLabel: Record<string, string>): Promise<void> {
-  for (const [name, text] of Object.entries(textsByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
-}
 
 async function pressSave(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Save/ }).click();

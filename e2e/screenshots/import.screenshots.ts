@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildEntry, buildVehicle } from '../../mobile/test/builders';
 import { buildFuelioFile, buildLubeLoggerFile } from '../../mobile/test/import/files';
 import { expect, test } from '../support/screenshot-test';
+import { chooseFile } from '../support/user-actions';
 
 const LONG_NAME = 'Volkswagen Transporter T6.1 Kombi 4M LWB';
 const TWO_WEEKS_MS = 14 * 86_400_000;
@@ -23,12 +24,8 @@ function buildHistoryFile() {
   return buildFuelioFile({ log });
 }
 
-async function pickFile(page: Page, content: string | Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Choose/ }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'Fuel log.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+async function chooseImportFile(page: Page, content: string | Buffer) {
+  await chooseFile(page.getByRole('button', { name: /^Choose/ }), 'Fuel log.csv', content);
 }
 
 test('start, preview and done', async ({ openApp, page, capture, setFaults }) => {
@@ -38,7 +35,7 @@ test('start, preview and done', async ({ openApp, page, capture, setFaults }) =>
   });
   await capture('import/start');
 
-  await pickFile(page, buildHistoryFile());
+  await chooseImportFile(page, buildHistoryFile());
   await expect(page.getByText('Import 199 fill-ups')).toBeVisible();
   await capture('import/preview');
 
@@ -56,7 +53,7 @@ test('start, preview and done', async ({ openApp, page, capture, setFaults }) =>
 
 test('sheets', async ({ openApp, page, capture }) => {
   await openApp({ route: '/import', vehicles: [buildVehicle({ name: LONG_NAME })] });
-  await pickFile(page, buildHistoryFile());
+  await chooseImportFile(page, buildHistoryFile());
 
   await page.getByRole('button', { name: /^Add to/ }).click();
   await capture('import/target-sheet');
@@ -68,7 +65,7 @@ test('sheets', async ({ openApp, page, capture }) => {
 
 test('questions', async ({ openApp, page, capture }) => {
   await openApp({ route: '/import' });
-  await pickFile(page, buildLubeLoggerFile('5/8/2026,"20,400",8,16,True,False,'));
+  await chooseImportFile(page, buildLubeLoggerFile('5/8/2026,"20,400",8,16,True,False,'));
   await page.getByRole('radio', { name: 'Month first' }).click();
   await capture('import/questions');
 });
@@ -83,7 +80,7 @@ test('a spreadsheet of several vehicles', async ({ openApp, page, capture }) => 
     `2026-01-26,${LONG_NAME},8610,EV,,12,30000,Sari,`,
     '2026-02-02,Scooter,500,95,4,,52000,Adi,',
   ];
-  await pickFile(page, rows.join('\n'));
+  await chooseImportFile(page, rows.join('\n'));
   await expect(page.getByText('Match the columns')).toBeVisible();
   await capture('import/columns');
 
@@ -97,7 +94,7 @@ test('a spreadsheet of several vehicles', async ({ openApp, page, capture }) => 
 
 test('incomplete columns', async ({ openApp, page, capture }) => {
   await openApp({ route: '/import' });
-  await pickFile(page, '2026-01-05,8000,40,70');
+  await chooseImportFile(page, '2026-01-05,8000,40,70');
   await expect(page.getByText('Match the columns')).toBeVisible();
   await capture('import/columns-invalid');
 });
@@ -109,7 +106,7 @@ test('nothing new', async ({ openApp, page, capture }) => {
     totalCost: 58.62,
   });
   await openApp({ route: '/import', entries: [entry] });
-  await pickFile(page, buildFuelioFile({ log: buildLog(1), costs: [] }));
+  await chooseImportFile(page, buildFuelioFile({ log: buildLog(1), costs: [] }));
   await expect(page.getByText('Nothing new to import')).toBeVisible();
   await capture('import/nothing-new');
 });
@@ -125,7 +122,7 @@ test('progress', async ({ openApp, page, capture }) => {
     }
     Object.assign(window, { setTimeout: scheduleUntilMidway });
   });
-  await pickFile(page, buildFuelioFile({ log: buildLog(10_000) }));
+  await chooseImportFile(page, buildFuelioFile({ log: buildLog(10_000) }));
   await expect(page.getByText('Reading the file')).toBeVisible();
   await capture('import/progress');
 });
@@ -140,7 +137,7 @@ test('refusals', async ({ openApp, page, capture }) => {
   await openApp({ route: '/import' });
 
   for (const [name, content, message] of refusals) {
-    await pickFile(page, content);
+    await chooseImportFile(page, content);
     await expect(page.getByText(message)).toBeVisible();
     await capture(`import/refused-${name}`);
   }

@@ -1,7 +1,8 @@
 import { seedSession } from '../../mobile/test/seed-session';
 import { startTestServer, type TestServer } from '../../server/test/test-server';
-import { clickButton, fillField, submitCredentials } from '../support/account-page';
+import { submitCredentials } from '../support/account-page';
 import { test } from '../support/screenshot-test';
+import { clickButton, fillFields } from '../support/user-actions';
 
 let server: TestServer;
 
@@ -25,7 +26,7 @@ test('sign-in and password reset', async ({ page, context, openApp, capture }) =
   await capture('sign-in/reset');
 
   await clickButton(page, 'Send code');
-  await fillField(page, 'Code', '4829');
+  await fillFields(page, { Code: '4829' });
   await capture('sign-in/new-password');
 
   await context.setOffline(true);
@@ -38,16 +39,16 @@ test('sign-up, code entry and merge prompt', async ({ page, openApp, capture }) 
   await capture('sign-in/sign-up-empty');
 
   await submitCredentials(page, email, 'Create account');
-  await fillField(page, 'Code', '482');
+  await fillFields(page, { Code: '482' });
   await capture('sign-in/sign-up-code');
 
   const code = server.getLatestCode(email);
-  await fillField(page, 'Code', code === '000000' ? '111111' : '000000');
+  await fillFields(page, { Code: code === '000000' ? '111111' : '000000' });
   await page.getByText(/isn't right/).waitFor();
   await capture('sign-in/sign-up-code-refused');
 
   await page.route(`${server.url}/account/summary`, (route) => route.abort(), { times: 1 });
-  await fillField(page, 'Code', code);
+  await fillFields(page, { Code: code });
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('sign-in/merge-error');
 

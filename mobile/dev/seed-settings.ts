@@ -5,13 +5,6 @@ import type { Database } from '../src/platform/database';
 
 export const SEED_SYNC_FIELDS = { updatedAt: '2025-01-01T00:00:00.000Z', deleted: false };
 
-export const METRIC_SETTINGS = {
-  currency: 'EUR',
-  distanceUnit: 'km',
-  volumeUnit: 'L',
-  consumptionUnit: 'lPer100Km',
-} satisfies Partial<Settings>;
-
 export function seedSettings(database: Database, settings: Partial<Settings>): void {
   const records = Object.entries(settings).map(([key, value]) => ({
     id: key as SettingKey,

@@ -1,28 +1,15 @@
-import { screen } from '@testing-library/react-native';
-
 import type { TestServer } from '../../server/test/test-server';
 import { createFakeTokenStore } from './fake-token-store';
 import { renderApp, type RenderAppOptions } from './render-app';
 import { seedSession } from './seed-session';
-
-type User = Awaited<ReturnType<typeof renderApp>>['user'];
-
-export async function pressButton(user: User, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function fillField(user: User, label: string, text: string): Promise<void> {
-  await user.paste(await screen.findByLabelText(label), text);
-}
+import { fillFields, pressButton } from './user-actions';
 
 export async function submitCredentials(
-  user: User,
   { email, password }: { email: string; password: string },
   buttonName = 'Sign in',
 ): Promise<void> {
-  await fillField(user, 'Email', email);
-  await fillField(user, 'Password', password);
-  await pressButton(user, buttonName);
+  await fillFields({ Email: email, Password: password });
+  await pressButton(buttonName);
 }
 
 /** Starts the app on Account, signed in to a new account of `server`. */

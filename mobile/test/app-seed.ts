@@ -1,9 +1,9 @@
 import type { Settings } from '@tankwatt/contract';
 
 import { seedDemoData } from '../dev/demo/demo-data';
-import { METRIC_SETTINGS, seedSettings } from '../dev/seed-settings';
+import { seedSettings } from '../dev/seed-settings';
 import { updateDeviceState } from '../src/data/device-state/device-state-repository';
-import { buildVehicle } from './builders';
+import { buildVehicle, TEST_SETTINGS } from './builders';
 import {
   createTestDataContext,
   seedRecords,
@@ -24,13 +24,6 @@ export interface AppSeed extends SeedRecords {
   seedDatabase?: (context: TestDataContext) => void;
 }
 
-const ONBOARDED_SETTINGS: Settings = {
-  ...METRIC_SETTINGS,
-  theme: 'system',
-  accent: 'green',
-  language: 'en',
-};
-
 export async function createSeededDataContext(seed: AppSeed): Promise<TestDataContext> {
   const { isOnboarded = true, hasDemoData = false } = seed;
   const context = await createTestDataContext();
@@ -40,7 +33,7 @@ export async function createSeededDataContext(seed: AppSeed): Promise<TestDataCo
   if (seed.now !== undefined) clock.setTime(seed.now);
   if (hasDemoData) seedDemoData(database, clock.now());
   seedRecords(database, { ...seed, vehicles: seed.vehicles ?? defaultVehicles });
-  seedSettings(database, { ...(isOnboarded ? ONBOARDED_SETTINGS : {}), ...seed.settings });
+  seedSettings(database, { ...(isOnboarded ? TEST_SETTINGS : {}), ...seed.settings });
   updateDeviceState(database, { isOnboarded });
   seed.seedDatabase?.(context);
   return context;

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Entry, FuelType, Reminder, ServiceRecord, Vehicle } from '@tankwatt/contract';
+import type {
+  Entry,
+  FuelType,
+  Reminder,
+  ServiceRecord,
+  Settings,
+  Vehicle,
+} from '@tankwatt/contract';
 
 import { BUILT_IN_FUEL_TYPE_IDS } from '../src/domain/built-in-fuel-types';
 
@@ -8,7 +15,17 @@ import { BUILT_IN_FUEL_TYPE_IDS } from '../src/domain/built-in-fuel-types';
 export const VEHICLE_ID = '11111111-1111-4111-8111-111111111111';
 export const SECOND_VEHICLE_ID = '22222222-2222-4222-8222-222222222222';
 
-const syncFields = { updatedAt: '2027-01-01T00:00:00.000Z', deleted: false };
+export const TEST_SETTINGS: Settings = {
+  currency: 'EUR',
+  distanceUnit: 'km',
+  volumeUnit: 'L',
+  consumptionUnit: 'lPer100Km',
+  theme: 'system',
+  accent: 'green',
+  language: 'en',
+};
+
+const SYNC_FIELDS = { updatedAt: '2027-01-01T00:00:00.000Z', deleted: false };
 
 export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
   return {
@@ -20,7 +37,7 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
     startEvOdometer: null,
     archived: false,
     createdAt: '2027-01-01T00:00:00.000Z',
-    ...syncFields,
+    ...SYNC_FIELDS,
     ...overrides,
   };
 }
@@ -32,7 +49,7 @@ export function buildFuelType(overrides: Partial<FuelType> = {}): FuelType {
     energy: 'liquid',
     defaultUnitPrice: null,
     builtIn: false,
-    ...syncFields,
+    ...SYNC_FIELDS,
     ...overrides,
   };
 }
@@ -52,9 +69,13 @@ export function buildEntry(overrides: Partial<Entry> = {}): Entry {
     full: true,
     missedPrevious: false,
     note: '',
-    ...syncFields,
+    ...SYNC_FIELDS,
     ...overrides,
   };
+}
+
+export function buildDatedEntry(date: string, overrides: Partial<Entry> = {}): Entry {
+  return buildEntry({ dateTime: `${date}T08:00:00Z`, ...overrides });
 }
 
 export function buildCharge(overrides: Partial<Entry> = {}): Entry {
@@ -77,7 +98,7 @@ export function buildServiceRecord(overrides: Partial<ServiceRecord> = {}): Serv
     cost: 120,
     note: '',
     reminderId: null,
-    ...syncFields,
+    ...SYNC_FIELDS,
     ...overrides,
   };
 }
@@ -95,7 +116,7 @@ export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
     noticeDays: 3,
     noticeDistance: 500,
     state: 'scheduled',
-    ...syncFields,
+    ...SYNC_FIELDS,
     ...overrides,
   };
 }

@@ -4,13 +4,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { NO_HISTORY_FILTERS } from '../src/data/history/history-filters';
 import { getHistoryPage } from '../src/data/history/history-repository';
 import type { Database } from '../src/platform/database';
-
-/** Replaces the text of each field and leaves it. */
-export async function fillFields(textsByLabel: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await userEvent.paste(await screen.findByLabelText(label), text);
-  }
-}
+import { fillFields } from './user-actions';
 
 export async function submitEntryForm(textsByLabel: Record<string, string> = {}): Promise<void> {
   await fillFields(textsByLabel);

@@ -1,16 +1,7 @@
 import type { Settings } from '@tankwatt/contract';
 
 import { createLocalization, type Localization } from '../src/i18n/localization';
-
-export const TEST_SETTINGS: Settings = {
-  currency: 'EUR',
-  distanceUnit: 'km',
-  volumeUnit: 'L',
-  consumptionUnit: 'lPer100Km',
-  theme: 'system',
-  accent: 'green',
-  language: 'en',
-};
+import { TEST_SETTINGS } from './builders';
 
 export function createTestLocalization(
   overrides: Partial<Settings> = {},

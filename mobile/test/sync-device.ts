@@ -7,14 +7,13 @@ import {
 } from '@tankwatt/contract';
 
 import { findRecord } from '../src/data/records/record-store';
-import { getRecordColumns, RECORD_TABLES } from '../src/data/records/record-tables';
 import { countChanges } from '../src/data/sync/push-repository';
 import { createApiClient } from '../src/sync/api/api-client';
 import { ApiError } from '../src/sync/api/api-error';
 import { startSession } from '../src/sync/session/sign-in';
 import { createSyncClient } from '../src/sync/sync-client';
 import { createFakeTokenStore } from './fake-token-store';
-import { createTestDataContext, type SeedRecords } from './test-database';
+import { createTestDataContext, listStoredRecords, type SeedRecords } from './test-database';
 
 /** Runs in place of one sync request. `sendRequest` performs the real one. */
 export type Interceptor = (sendRequest: () => Promise<SyncResponse>) => Promise<SyncResponse>;
@@ -63,8 +62,7 @@ export async function createDevice(apiUrl: string, seed: SeedRecords = {}) {
   });
 
   function listRecords(type: RecordType) {
-    const table = RECORD_TABLES[type];
-    return database.select(getRecordColumns(type)).from(table).orderBy(table.id).all();
+    return listStoredRecords(database, type);
   }
 
   return {

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
-import type { Entry, FuelType, Reminder, ServiceRecord, Vehicle } from '@tankwatt/contract';
+import type {
+  Entry,
+  FuelType,
+  RecordByType,
+  RecordType,
+  Reminder,
+  ServiceRecord,
+  Vehicle,
+} from '@tankwatt/contract';
 import { drizzle } from 'drizzle-orm/sql-js';
 import { migrate } from 'drizzle-orm/sql-js/migrator';
 import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
@@ -9,6 +17,7 @@ import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 import type { DataContext } from '../src/data/data-context';
 import { initializeDatabase } from '../src/data/initialize-database';
 import { storeRecords } from '../src/data/records/record-store';
+import { getRecordColumns, RECORD_TABLES } from '../src/data/records/record-tables';
 import type { Database } from '../src/platform/database';
 import { createFakeClock, type FakeClock } from './fake-clock';
 
@@ -45,4 +54,11 @@ export async function createTestDataContext(seed: SeedRecords = {}): Promise<Tes
   initializeDatabase(database);
   seedRecords(database, seed);
   return { database, sqliteClient, clock: createFakeClock(), generateId: randomUUID };
+}
+
+/** Includes tombstones, and orders by id. */
+export function listStoredRecords<Type extends RecordType>(database: Database, type: Type) {
+  const table = RECORD_TABLES[type as RecordType];
+  const query = database.select(getRecordColumns<RecordType>(type)).from(table);
+  return query.orderBy(table.id).all() as RecordByType[Type][];
 }

@@ -1,7 +1,6 @@
 import { RECORD_SCHEMAS, RECORD_TYPES } from '@tankwatt/contract';
 
-import { getRecordColumns, RECORD_TABLES } from '../../src/data/records/record-tables';
-import { createTestDataContext } from '../../test/test-database';
+import { createTestDataContext, listStoredRecords } from '../../test/test-database';
 import { seedDemoData } from './demo-data';
 
 const NOW = '2027-03-22T09:41:00Z';
@@ -9,7 +8,7 @@ const NOW = '2027-03-22T09:41:00Z';
 async function listDemoRecords(type) {
   const { database } = await createTestDataContext();
   seedDemoData(database, new Date(NOW));
-  return database.select(getRecordColumns(type)).from(RECORD_TABLES[type]).all();
+  return listStoredRecords(database, type);
 }
 
 it.each(RECORD_TYPES)('seeds %s records that the server accepts', async (type) => {

@@ -1,15 +1,23 @@
+import type { Settings } from '@tankwatt/contract';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
 
 import { updateDeviceState } from '../../src/data/device-state/device-state-repository';
 import { storeRecords } from '../../src/data/records/record-store';
 import type { Database } from '../../src/platform/database';
-import { METRIC_SETTINGS, seedSettings } from '../seed-settings';
+import { seedSettings } from '../seed-settings';
 import { simulateEntries } from './demo-entries';
 import { buildDemoReminders, buildDemoServiceRecords } from './demo-maintenance';
 import { DEMO_FUEL_TYPES, DEMO_PROFILES, DEMO_VEHICLE_IDS } from './demo-vehicles';
 
 const DEMO_MONTH_COUNT = 14;
+
+const DEMO_SETTINGS = {
+  currency: 'EUR',
+  distanceUnit: 'km',
+  volumeUnit: 'L',
+  consumptionUnit: 'lPer100Km',
+} satisfies Partial<Settings>;
 
 /** Fills an initialized database. The records depend only on `now`. */
 export function seedDemoData(database: Database, now: Date): void {
@@ -24,7 +32,7 @@ export function seedDemoData(database: Database, now: Date): void {
     storeRecords(transaction, 'entry', entries, options);
     storeRecords(transaction, 'serviceRecord', buildDemoServiceRecords(entries, now), options);
     storeRecords(transaction, 'reminder', buildDemoReminders(entries, now), options);
-    seedSettings(transaction, METRIC_SETTINGS);
+    seedSettings(transaction, DEMO_SETTINGS);
     updateDeviceState(transaction, { isOnboarded: true, selectedVehicleId: DEMO_VEHICLE_IDS.reev });
   });
 }

@@ -1,13 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Axios } from 'axios';
 
-import { pressButton, renderSignedInApp } from '../../test/account-screens';
+import { renderSignedInApp } from '../../test/account-screens';
 import { returnToForeground } from '../../test/app-state';
 import { VEHICLE_ID } from '../../test/builders';
 import { createFakeNetworkStatus } from '../../test/fake-network-status';
 import { renderApp } from '../../test/render-app';
 import { createSignedInDevice } from '../../test/sync-device';
 import { setUpSyncServer } from '../../test/sync-server';
+import { pressButton } from '../../test/user-actions';
 import { updateRecord } from '../data/records/write-record';
 import { countChanges } from '../data/sync/push-repository';
 import { ApiError } from './api/api-error';
@@ -94,11 +95,11 @@ describe('after a timeout', () => {
 
   it('starts at once on "Sync now" and shows the progress', async () => {
     requestSpy.mockRejectedValue(new ApiError({ ...timeoutError, retryAfterSeconds: 20 }));
-    const { user } = await renderSignedInApp(server);
+    await renderSignedInApp(server);
     await screen.findByText('Trying to sync again…');
     requestSpy.mockReturnValue(new Promise(() => {}));
 
-    await pressButton(user, 'Sync now');
+    await pressButton('Sync now');
 
     expect(await screen.findByRole('progressbar', { name: 'Syncing…' })).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import { runConcurrently } from '../../test/async-helpers';
 import { buildFeedback, buildVehicleChange } from '../../test/builders';
+import { requestSignUp } from '../../test/request-sign-up';
 import { countResponses } from '../../test/response-summary';
 import { generateEmail, TEST_PASSWORD } from '../../test/test-accounts';
 import { createTestClient } from '../../test/test-client';
@@ -30,12 +31,6 @@ async function dumpAllTables() {
   return dump;
 }
 
-async function signUp(email) {
-  const client = createTestClient(server.url);
-  const { body } = await client.post('/auth/signup', { email, password: TEST_PASSWORD });
-  return { ...body, code: server.getLatestCode(email) };
-}
-
 it('stores passwords as Argon2id hashes', async () => {
   const { account } = await server.createAccount();
 
@@ -46,7 +41,7 @@ it('stores passwords as Argon2id hashes', async () => {
 
 it('stores no password, code, token or IP address as plain text', async () => {
   const { token } = await server.createAccount();
-  const { code } = await signUp(generateEmail());
+  const { code } = await requestSignUp(server);
 
   expect(await dumpAllTables()).not.toMatch(
     new RegExp(`${TEST_PASSWORD}|\\b${code}\\b|${token}|2001:db8`),
@@ -67,7 +62,7 @@ it('keeps no row of a deleted account', async () => {
 
 it('purges expired tokens, challenges and counters', async () => {
   await server.createAccount();
-  await signUp(generateEmail());
+  await requestSignUp(server);
   clock.advance(180 * DAY_MS);
 
   await server.purgeExpiredData();
@@ -89,7 +84,7 @@ it('stores repeated feedback once, and does not forward it without feedbackEmail
 
 describe('with two instances', () => {
   it('verifies on one the code that the other mailed', async () => {
-    const verification = await signUp(generateEmail());
+    const verification = await requestSignUp(server);
 
     const response = await createTestClient(secondServer.url).post('/auth/verify', verification);
 

@@ -4,8 +4,8 @@ import {
   buildReminder,
   buildServiceRecord,
   buildVehicle,
+  TEST_SETTINGS,
 } from '../../../test/builders';
-import { TEST_SETTINGS } from '../../../test/localization';
 import { createTestDataContext } from '../../../test/test-database';
 import type { Database } from '../../platform/database';
 import { RECORD_TABLES } from '../records/record-tables';

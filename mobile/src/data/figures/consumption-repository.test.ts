@@ -1,9 +1,7 @@
-import { buildEntry, buildVehicle } from '../../../test/builders';
+import { buildDatedEntry, buildVehicle } from '../../../test/builders';
 import { createTestDataContext } from '../../../test/test-database';
 import { getEntryConsumptions } from './consumption-repository';
 
-const buildDatedEntry = (date, overrides) =>
-  buildEntry({ dateTime: `${date}T08:00:00Z`, ...overrides });
 const FIRST_ENTRY = buildDatedEntry('2026-01-10', { odometer: 10_000 });
 const LISTED_ENTRY = buildDatedEntry('2027-02-10', { odometer: 10_500, quantity: 30 });
 

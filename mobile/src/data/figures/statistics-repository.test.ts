@@ -1,4 +1,5 @@
 import {
+  buildDatedEntry,
   buildEntry,
   buildServiceRecord,
   buildVehicle,
@@ -8,9 +9,6 @@ import { createTestDataContext } from '../../../test/test-database';
 import { BUILT_IN_FUEL_TYPE_IDS } from '../../domain/built-in-fuel-types';
 import { getMonthlyPeriod } from '../../domain/vehicle-figures';
 import { getStatistics } from './statistics-repository';
-
-const buildDatedEntry = (date, overrides) =>
-  buildEntry({ dateTime: `${date}T08:00:00Z`, ...overrides });
 
 async function getFirstQuarter(seed, vehicles = [buildVehicle()]) {
   const { database } = await createTestDataContext({ vehicles, ...seed });

@@ -1,4 +1,4 @@
-import { TEST_SETTINGS } from '../../../test/localization';
+import { TEST_SETTINGS } from '../../../test/builders';
 import { createTestDataContext } from '../../../test/test-database';
 import { findRecord } from '../records/record-store';
 import { completeOnboarding, getStoredSettings, updateSettings } from './settings-repository';

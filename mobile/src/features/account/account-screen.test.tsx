@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, renderSignedInApp } from '../../../test/account-screens';
+import { renderSignedInApp } from '../../../test/account-screens';
 import { buildEntry, VEHICLE_ID } from '../../../test/builders';
 import { createFakeNetworkStatus } from '../../../test/fake-network-status';
 import { createFakeTokenStore } from '../../../test/fake-token-store';
 import { renderApp } from '../../../test/render-app';
 import { setUpSyncServer } from '../../../test/sync-server';
+import { fillFields, pressButton } from '../../../test/user-actions';
 import { findRecord } from '../../data/records/record-store';
 
 const server = setUpSyncServer();
@@ -46,54 +47,54 @@ it('translates a refusal by its code', async () => {
 });
 
 it("shows the server's message for a rejected record and opens its form", async () => {
-  const { user } = await renderSignedInApp(server, { entries: [buildEntry({ quantity: 501 })] });
+  await renderSignedInApp(server, { entries: [buildEntry({ quantity: 501 })] });
 
-  await pressButton(user, /at most 500 L/);
+  await pressButton(/at most 500 L/);
 
   expect(await screen.findByDisplayValue('501')).toBeOnTheScreen();
 });
 
 it('offers to sign in with the same address after a 401', async () => {
   const tokenStore = createFakeTokenStore('revoked-token');
-  const { user, session } = await renderSignedInApp(server, { services: { tokenStore } });
+  const { session } = await renderSignedInApp(server, { services: { tokenStore } });
   await screen.findByText('You were signed out');
 
-  await pressButton(user, 'Sign in');
+  await pressButton('Sign in');
 
   expect(await screen.findByDisplayValue(session.account.email)).toBeOnTheScreen();
 });
 
 it('signs out while offline and keeps the local data', async () => {
-  const { user, database, networkStatus } = await renderSignedInApp(server);
+  const { database, networkStatus } = await renderSignedInApp(server);
   await screen.findByText('Synced just now');
   act(() => networkStatus.setOnline(false));
 
-  await pressButton(user, 'Sign out');
+  await pressButton('Sign out');
 
   expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
   expect(findRecord(database, 'vehicle', VEHICLE_ID)).not.toBeNull();
 });
 
 describe('Delete account', () => {
-  async function submitDeletion(user, password) {
-    await pressButton(user, 'Delete account');
-    await fillField(user, 'Password', password);
-    await pressButton(user, 'Delete account');
+  async function submitDeletion(password) {
+    await pressButton('Delete account');
+    await fillFields({ Password: password });
+    await pressButton('Delete account');
   }
 
   it('refuses a wrong password and stays signed in', async () => {
-    const { user, tokenStore, session } = await renderSignedInApp(server);
+    const { tokenStore, session } = await renderSignedInApp(server);
 
-    await submitDeletion(user, 'wrong password');
+    await submitDeletion('wrong password');
 
     expect(await screen.findByText(/password isn't right/)).toBeOnTheScreen();
     expect(await tokenStore.getToken()).toBe(session.token);
   });
 
   it('returns to the signed-out screen', async () => {
-    const { user, session } = await renderSignedInApp(server);
+    const { session } = await renderSignedInApp(server);
 
-    await submitDeletion(user, session.password);
+    await submitDeletion(session.password);
 
     expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
   });

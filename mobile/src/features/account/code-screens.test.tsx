@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { generateEmail } from '../../../../server/test/test-accounts';
-import { fillField, pressButton, submitCredentials } from '../../../test/account-screens';
+import { submitCredentials } from '../../../test/account-screens';
 import { buildVehicle } from '../../../test/builders';
 import { renderApp } from '../../../test/render-app';
 import { setUpSyncServer } from '../../../test/sync-server';
+import { fillFields, pressButton } from '../../../test/user-actions';
 import { createApiClient } from '../../sync/api/api-client';
 
 const server = setUpSyncServer();
@@ -16,8 +17,8 @@ function renderAccount(vehicles = []) {
 async function startSignUp({ password = 'correct horse', vehicles = [] } = {}) {
   const email = generateEmail();
   const app = await renderAccount(vehicles);
-  await pressButton(app.user, 'Create account');
-  await submitCredentials(app.user, { email, password }, 'Create account');
+  await pressButton('Create account');
+  await submitCredentials({ email, password }, 'Create account');
   return { ...app, email };
 }
 
@@ -33,49 +34,49 @@ it('refuses a password shorter than 8 characters', async () => {
 });
 
 it('signs in as soon as the mailed code is pasted, even with spaces', async () => {
-  const { user, email } = await startSignUp();
+  const { email } = await startSignUp();
   const code = await readMailedCode(email);
 
-  await fillField(user, 'Code', ` ${code.slice(0, 3)} ${code.slice(3)}`);
+  await fillFields({ Code: ` ${code.slice(0, 3)} ${code.slice(3)}` });
 
   expect(await screen.findByText('Synced just now')).toBeOnTheScreen();
 });
 
 it('clears a wrong code and says so', async () => {
-  const { user, email } = await startSignUp();
+  const { email } = await startSignUp();
   const code = await readMailedCode(email);
 
-  await fillField(user, 'Code', code === '000000' ? '111111' : '000000');
+  await fillFields({ Code: code === '000000' ? '111111' : '000000' });
 
   expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
 });
 
 it('does not offer to replace the local data with that of a new account', async () => {
-  const { user, email } = await startSignUp({ vehicles: [buildVehicle()] });
+  const { email } = await startSignUp({ vehicles: [buildVehicle()] });
 
-  await fillField(user, 'Code', await readMailedCode(email));
+  await fillFields({ Code: await readMailedCode(email) });
 
   expect(await screen.findByRole('button', { name: 'Add to my account' })).toBeOnTheScreen();
   expect(screen.queryByText("Use only my account's data")).not.toBeOnTheScreen();
 });
 
 it('continues on the sign-in form when the merge prompt is cancelled', async () => {
-  const { user, email } = await startSignUp({ vehicles: [buildVehicle()] });
-  await fillField(user, 'Code', await readMailedCode(email));
+  const { email } = await startSignUp({ vehicles: [buildVehicle()] });
+  await fillFields({ Code: await readMailedCode(email) });
 
-  await pressButton(user, 'Cancel sign-in');
+  await pressButton('Cancel sign-in');
 
   expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
 });
 
 it('sends a new code after the countdown', async () => {
-  const { user, email, clock } = await startSignUp();
+  const { email, clock } = await startSignUp();
   await screen.findByText('You can ask for a new code in 45 seconds');
 
   clock.setTime('2027-03-22T09:41:45Z');
-  await pressButton(user, 'Send a new code');
+  await pressButton('Send a new code');
 
   await screen.findByText('New code sent');
   expect(server.getMessages(email)).toHaveLength(2);
@@ -83,15 +84,14 @@ it('sends a new code after the countdown', async () => {
 
 it('replaces a forgotten password and signs in', async () => {
   const { account } = await server.createAccount();
-  const { user } = await renderAccount();
-  await pressButton(user, 'Sign in');
-  await fillField(user, 'Email', account.email);
-  await pressButton(user, 'Forgot your password?');
-  await pressButton(user, 'Send code');
+  await renderAccount();
+  await pressButton('Sign in');
+  await fillFields({ Email: account.email });
+  await pressButton('Forgot your password?');
+  await pressButton('Send code');
 
-  await fillField(user, 'Code', await readMailedCode(account.email));
-  await fillField(user, 'New password', 'a new password');
-  await pressButton(user, 'Set new password');
+  await fillFields({ Code: await readMailedCode(account.email), 'New password': 'a new password' });
+  await pressButton('Set new password');
 
   expect(await screen.findByText('Synced just now')).toBeOnTheScreen();
   const credentials = { email: account.email, password: 'a new password' };

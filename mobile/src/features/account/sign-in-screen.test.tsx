@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, submitCredentials } from '../../../test/account-screens';
+import { submitCredentials } from '../../../test/account-screens';
 import { buildEntry, buildVehicle, SECOND_VEHICLE_ID, VEHICLE_ID } from '../../../test/builders';
 import { createFakeNetworkStatus } from '../../../test/fake-network-status';
 import { renderApp } from '../../../test/render-app';
 import { seedSession } from '../../../test/seed-session';
 import { createSyncedDevices, setUpSyncServer } from '../../../test/sync-server';
+import { pressButton } from '../../../test/user-actions';
 import { findRecord } from '../../data/records/record-store';
 import { updateSettings } from '../../data/settings/settings-repository';
 
@@ -28,24 +29,24 @@ async function signInToExistingAccount(options = {}) {
   await otherDevice.runSync();
 
   const app = await renderSignIn(options);
-  await submitCredentials(app.user, { email: session.account.email, password: session.password });
+  await submitCredentials({ email: session.account.email, password: session.password });
   return { ...app, otherDevice };
 }
 
 describe('the form', () => {
   it('marks an invalid address and a missing password', async () => {
-    const { user } = await renderSignIn();
+    await renderSignIn();
 
-    await submitCredentials(user, { email: 'driver@', password: '' });
+    await submitCredentials({ email: 'driver@', password: '' });
 
     expect(await screen.findByText('Enter a valid email address')).toBeOnTheScreen();
     expect(screen.getByText('Fill this in')).toBeOnTheScreen();
   });
 
   it('keeps the input after a wrong password', async () => {
-    const { user } = await renderSignIn();
+    await renderSignIn();
 
-    await submitCredentials(user, { email: 'driver@example.com', password: 'wrong password' });
+    await submitCredentials({ email: 'driver@example.com', password: 'wrong password' });
 
     expect(await screen.findByText("The email address or password isn't right.")).toBeOnTheScreen();
     expect(screen.getByDisplayValue('driver@example.com')).toBeOnTheScreen();
@@ -93,9 +94,9 @@ describe('the merge prompt', () => {
   });
 
   it('uploads the local data after "Merge both"', async () => {
-    const { user, otherDevice } = await signInToExistingAccount();
+    const { otherDevice } = await signInToExistingAccount();
 
-    await pressButton(user, 'Merge both');
+    await pressButton('Merge both');
     await screen.findByText(/Signed in as/);
     await otherDevice.runSync();
 
@@ -103,19 +104,19 @@ describe('the merge prompt', () => {
   });
 
   it('replaces the local data after a confirmation', async () => {
-    const { user, database } = await signInToExistingAccount();
+    const { database } = await signInToExistingAccount();
 
-    await pressButton(user, "Use only my account's data");
-    await pressButton(user, 'Replace data');
+    await pressButton("Use only my account's data");
+    await pressButton('Replace data');
 
     expect(await screen.findByText('Leaf')).toBeOnTheScreen();
     expect(findRecord(database, 'vehicle', VEHICLE_ID)).toBeNull();
   });
 
   it('uploads nothing and stores no token after "Cancel sign-in"', async () => {
-    const { user, otherDevice, tokenStore } = await signInToExistingAccount();
+    const { otherDevice, tokenStore } = await signInToExistingAccount();
 
-    await pressButton(user, 'Cancel sign-in');
+    await pressButton('Cancel sign-in');
     await screen.findByRole('button', { name: 'Sign in' });
     await otherDevice.runSync();
 

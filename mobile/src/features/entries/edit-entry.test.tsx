@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry, buildFuelType } from '../../../test/builders';
-import { fillFields, listStoredEntries, submitEntryForm } from '../../../test/entry-screens';
+import { listStoredEntries, submitEntryForm } from '../../../test/entry-screens';
 import { renderApp } from '../../../test/render-app';
+import { fillFields } from '../../../test/user-actions';
 
 const ENTRY = buildEntry();
 const route = `/entries/${ENTRY.id}`;

@@ -2,11 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { startTcpProxy } from '../../../../server/test/tcp-proxy';
 import { TEST_FEEDBACK_EMAIL } from '../../../../server/test/test-server';
-import { fillField, pressButton } from '../../../test/account-screens';
 import { createFakeNetworkStatus } from '../../../test/fake-network-status';
 import { renderApp } from '../../../test/render-app';
 import { seedFeedback } from '../../../test/seed-feedback';
 import { setUpSyncServer } from '../../../test/sync-server';
+import { fillFields, pressButton } from '../../../test/user-actions';
 import { listFeedbackItems } from '../../data/feedback/feedback-repository';
 
 const FAILED_ITEM = { state: 'failed', error: { code: 'notFound', message: 'No route matches' } };
@@ -21,17 +21,17 @@ function renderFeedback({ items = [], faults = {}, ...services } = {}) {
   });
 }
 
-async function submitFeedback(user, text) {
-  await fillField(user, 'Message', text);
-  await pressButton(user, 'Send feedback');
+async function submitFeedback(text) {
+  await fillFields({ Message: text });
+  await pressButton('Send feedback');
 }
 
 describe('the form', () => {
   it('delivers the message and contact while signed out', async () => {
-    const { user } = await renderFeedback();
+    await renderFeedback();
 
-    await fillField(user, 'Email or other contact', '@driver');
-    await submitFeedback(user, 'Please add a widget');
+    await fillFields({ 'Email or other contact': '@driver' });
+    await submitFeedback('Please add a widget');
 
     expect(await screen.findByText('Sent')).toBeOnTheScreen();
     await waitFor(() =>
@@ -42,20 +42,20 @@ describe('the form', () => {
   });
 
   it('is empty and accepts another message after sending', async () => {
-    const { user } = await renderFeedback();
-    await submitFeedback(user, 'First');
+    await renderFeedback();
+    await submitFeedback('First');
     await screen.findByText('Sent');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 
-    await submitFeedback(user, 'Second');
+    await submitFeedback('Second');
 
     await waitFor(() => expect(screen.getAllByText('Sent')).toHaveLength(2));
   });
 
   it('counts an emoji as one character', async () => {
-    const { user } = await renderFeedback();
+    await renderFeedback();
 
-    await fillField(user, 'Message', 'Nice 🚗');
+    await fillFields({ Message: 'Nice 🚗' });
 
     expect(screen.getByText('6 of 1,000')).toBeOnTheScreen();
   });
@@ -64,19 +64,19 @@ describe('the form', () => {
     ['blank', '  ', 'Fill this in'],
     ['1,001-character', 'x'.repeat(1001), 'Too long. The character limit is 1,000.'],
   ])('refuses a %s message', async (_description, text, expectedError) => {
-    const { user, database } = await renderFeedback();
+    const { database } = await renderFeedback();
 
-    await submitFeedback(user, text);
+    await submitFeedback(text);
 
     expect(await screen.findByText(expectedError)).toBeOnTheScreen();
     expect(listFeedbackItems(database)).toEqual([]);
   });
 
   it('keeps the message when it cannot be saved', async () => {
-    const { user, setFaults } = await renderFeedback();
+    const { setFaults } = await renderFeedback();
     setFaults({ failWrites: true });
 
-    await submitFeedback(user, 'Please add LPG');
+    await submitFeedback('Please add LPG');
 
     expect(await screen.findByText(/^Couldn't save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Please add LPG');
@@ -92,8 +92,8 @@ describe('the form', () => {
 describe('the queue', () => {
   it('waits while offline and sends on reconnect', async () => {
     const networkStatus = createFakeNetworkStatus(false);
-    const { user } = await renderFeedback({ networkStatus });
-    await submitFeedback(user, 'Please add LPG');
+    await renderFeedback({ networkStatus });
+    await submitFeedback('Please add LPG');
     expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
 
     act(() => networkStatus.setOnline(true));
@@ -127,43 +127,43 @@ describe('the queue', () => {
 
 describe('the message list', () => {
   it("shows the server's reason for a failure", async () => {
-    const { user } = await renderFeedback({ items: [FAILED_ITEM] });
+    await renderFeedback({ items: [FAILED_ITEM] });
 
-    await pressButton(user, /The server doesn't offer this/);
+    await pressButton(/The server doesn't offer this/);
 
     expect(await screen.findByText('No route matches')).toBeOnTheScreen();
   });
 
   it('sends a failed message again', async () => {
-    const { user } = await renderFeedback({ items: [FAILED_ITEM] });
+    await renderFeedback({ items: [FAILED_ITEM] });
 
-    await pressButton(user, /Please add LPG/);
-    await pressButton(user, 'Retry');
+    await pressButton(/Please add LPG/);
+    await pressButton('Retry');
 
     expect(await screen.findByRole('button', { name: /^Sent/ })).toBeOnTheScreen();
   });
 
   it('deletes an unsent message, with undo', async () => {
-    const { user, database } = await renderFeedback({ items: [FAILED_ITEM] });
-    await pressButton(user, /Please add LPG/);
-    await pressButton(user, 'Delete');
+    const { database } = await renderFeedback({ items: [FAILED_ITEM] });
+    await pressButton(/Please add LPG/);
+    await pressButton('Delete');
     await screen.findByText('Message deleted');
     expect(listFeedbackItems(database)).toEqual([]);
 
-    await pressButton(user, 'Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByRole('button', { name: /Please add LPG/ })).toBeOnTheScreen();
   });
 
   it('loads again after a read error', async () => {
-    const { user, setFaults } = await renderFeedback({
+    const { setFaults } = await renderFeedback({
       items: [{ state: 'sent' }],
       faults: { failReads: 'feedback_items' },
     });
     await screen.findByText("Couldn't load your messages");
 
     setFaults({});
-    await pressButton(user, 'Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Please add LPG')).toBeOnTheScreen();
   });

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, renderSignedInApp } from '../../../test/account-screens';
+import { renderSignedInApp } from '../../../test/account-screens';
 import { buildEntry, buildReminder } from '../../../test/builders';
 import { createFakeNetworkStatus } from '../../../test/fake-network-status';
 import { createSignedInDevice } from '../../../test/sync-device';
 import { setUpSyncServer } from '../../../test/sync-server';
+import { pressButton } from '../../../test/user-actions';
 import { getDeviceState } from '../../data/device-state/device-state-repository';
 import { countChanges } from '../../data/sync/push-repository';
 
@@ -20,19 +21,19 @@ async function syncAndDeleteAllData() {
   await waitFor(() => expect(countChanges(app.database).pendingCount).toBe(0));
   expect(await app.notifier.listPendingIds()).toHaveLength(1);
 
-  await pressButton(app.user, 'Delete all data');
-  await pressButton(app.user, 'Delete everything');
+  await pressButton('Delete all data');
+  await pressButton('Delete everything');
   await waitFor(() => expect(getDeviceState(app.database).isOnboarded).toBe(false));
   return app;
 }
 
 it('says that the cloud copy remains and how many changes would be lost', async () => {
-  const { user } = await renderSignedInApp(server, {
+  await renderSignedInApp(server, {
     route: '/settings',
     services: { networkStatus: createFakeNetworkStatus(false) },
   });
 
-  await pressButton(user, 'Delete all data');
+  await pressButton('Delete all data');
 
   // The changes are the seven settings and the vehicle.
   expect(await screen.findByText(/^8 .*changes/)).toBeOnTheScreen();

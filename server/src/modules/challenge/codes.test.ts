@@ -1,4 +1,5 @@
 import { runConcurrently } from '../../../test/async-helpers';
+import { requestSignUp } from '../../../test/request-sign-up';
 import { countResponses, summarizeResponse } from '../../../test/response-summary';
 import { setUpServer } from '../../../test/server-fixture';
 import { generateEmail, TEST_PASSWORD } from '../../../test/test-accounts';
@@ -8,8 +9,7 @@ describe.each(['postgres', 'memory'])('email codes on %s', (storage) => {
   const { clock, getServer, createClient } = setUpServer({ storage });
 
   async function startSignUp(email = generateEmail()) {
-    const { body } = await createClient().post('/auth/signup', { email, password: TEST_PASSWORD });
-    return { email, challengeId: body.challengeId, code: getServer().getLatestCode(email) };
+    return { email, ...(await requestSignUp(getServer(), email)) };
   }
 
   async function resendCode({ email, challengeId }) {

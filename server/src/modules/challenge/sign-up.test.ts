@@ -1,3 +1,4 @@
+import { requestSignUp } from '../../../test/request-sign-up';
 import { summarizeResponse } from '../../../test/response-summary';
 import { setUpServer } from '../../../test/server-fixture';
 import { generateEmail } from '../../../test/test-accounts';
@@ -5,18 +6,13 @@ import { generateEmail } from '../../../test/test-accounts';
 describe.each(['postgres', 'memory'])('sign-up on %s', (storage) => {
   const { getServer, createClient } = setUpServer({ storage });
 
-  async function signUp(email, password) {
-    const { body } = await createClient().post('/auth/signup', { email, password });
-    return { challengeId: body.challengeId, code: getServer().getLatestCode(email) };
-  }
-
   async function getSignInStatus(email, password) {
     return (await createClient().post('/auth/signin', { email, password })).status;
   }
 
   it('creates the account and a session with the mailed code', async () => {
     const email = generateEmail();
-    const verification = await signUp(email, 'first password');
+    const verification = await requestSignUp(getServer(), email, 'first password');
 
     const { body } = await createClient().post('/auth/verify', verification);
 
@@ -27,15 +23,15 @@ describe.each(['postgres', 'memory'])('sign-up on %s', (storage) => {
   it('refuses a sign-in before the email is verified', async () => {
     const email = generateEmail();
 
-    await signUp(email, 'first password');
+    await requestSignUp(getServer(), email, 'first password');
 
     expect(await getSignInStatus(email, 'first password')).toBe(403);
   });
 
   it('keeps the password of the first sign-up when a second one is pending', async () => {
     const email = generateEmail();
-    const firstVerification = await signUp(email, 'first password');
-    await signUp(email, 'second password');
+    const firstVerification = await requestSignUp(getServer(), email, 'first password');
+    await requestSignUp(getServer(), email, 'second password');
 
     await createClient().post('/auth/verify', firstVerification);
 
@@ -45,8 +41,8 @@ describe.each(['postgres', 'memory'])('sign-up on %s', (storage) => {
 
   it('refuses the code of a second sign-up on the first device', async () => {
     const email = generateEmail();
-    const { challengeId } = await signUp(email, 'first password');
-    const { code } = await signUp(email, 'second password');
+    const { challengeId } = await requestSignUp(getServer(), email, 'first password');
+    const { code } = await requestSignUp(getServer(), email, 'second password');
 
     const response = await createClient().post('/auth/verify', { challengeId, code });
 
@@ -55,8 +51,8 @@ describe.each(['postgres', 'memory'])('sign-up on %s', (storage) => {
 
   it('ends the other sign-ups of a verified email', async () => {
     const email = generateEmail();
-    const firstVerification = await signUp(email, 'first password');
-    const secondVerification = await signUp(email, 'second password');
+    const firstVerification = await requestSignUp(getServer(), email, 'first password');
+    const secondVerification = await requestSignUp(getServer(), email, 'second password');
     await createClient().post('/auth/verify', firstVerification);
 
     const response = await createClient().post('/auth/verify', secondVerification);

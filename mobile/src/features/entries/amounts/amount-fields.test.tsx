@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry, buildFuelType, buildVehicle } from '../../../../test/builders';
-import { fillFields, listStoredEntries, submitEntryForm } from '../../../../test/entry-screens';
+import { listStoredEntries, submitEntryForm } from '../../../../test/entry-screens';
 import { renderApp } from '../../../../test/render-app';
+import { fillFields } from '../../../../test/user-actions';
 
 const route = '/entries/new';
 

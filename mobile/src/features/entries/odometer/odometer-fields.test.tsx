@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry, VEHICLE_ID } from '../../../../test/builders';
-import { fillFields, submitEntryForm } from '../../../../test/entry-screens';
+import { submitEntryForm } from '../../../../test/entry-screens';
 import { pickDate } from '../../../../test/fake-date-picker';
 import { renderApp } from '../../../../test/render-app';
+import { fillFields } from '../../../../test/user-actions';
 import { findRecord } from '../../../data/records/record-store';
 
 const route = '/entries/new';
