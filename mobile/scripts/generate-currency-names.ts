@@ -10,7 +10,12 @@ mkdirSync(outputDirectory, { recursive: true });
 
 for (const language of LANGUAGES) {
   const displayNames = new Intl.DisplayNames(language.code, { type: 'currency' });
-  const names = Object.fromEntries(CURRENCY_CODES.map((code) => [code, displayNames.of(code)]));
+  const names = Object.fromEntries(
+    CURRENCY_CODES.map((code) => [
+      code,
+      displayNames.of(code)?.replace(/^./, (letter) => letter.toLocaleUpperCase(language.code)),
+    ]),
+  );
   const outputPath = path.join(outputDirectory, `${language.code}.json`);
   writeFileSync(outputPath, `${JSON.stringify(names, null, 2)}\n`);
 }

@@ -39,7 +39,7 @@ describe('odometer mode', () => {
     await logEntry(context, toStoredDistance(15_000, 'mi'));
 
     expect(context.notifier.delivered).toMatchObject([
-      { title: 'Oil change', body: 'Corolla: due at 15,500 mi, now at 15,000 mi' },
+      { title: 'Oil change', body: 'Corolla: due at 15,500\u00a0mi, now at 15,000\u00a0mi' },
     ]);
   });
 
@@ -109,7 +109,7 @@ describe('both mode', () => {
     await reconcileNotifications(context);
 
     expect(context.notifier.delivered).toMatchObject([
-      { body: 'Corolla: due at 15,000 km, now at 14,600 km' },
+      { body: 'Corolla: due at 15,000\u00a0km, now at 14,600\u00a0km' },
     ]);
   });
 

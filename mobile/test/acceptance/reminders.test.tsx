@@ -66,7 +66,7 @@ it('check 9: an entry at 14,600 notifies at once of a reminder due at 15,000 wit
       {
         id: reminder.id,
         title: 'Oil change',
-        body: 'Corolla: due at 15,000 km, now at 14,600 km',
+        body: 'Corolla: due at 15,000\u00a0km, now at 14,600\u00a0km',
         deliveryTime: null,
       },
     ]),

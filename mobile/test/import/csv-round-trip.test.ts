@@ -2,6 +2,7 @@ import { DISTANCE_UNITS, VOLUME_UNITS, type Entry } from '@tankwatt/contract';
 import fc from 'fast-check';
 
 import { BUILT_IN_FUEL_TYPE_IDS } from '../../src/domain/built-in-fuel-types';
+import { LANGUAGES } from '../../src/i18n/languages';
 import { buildEntry, buildVehicle } from '../builders';
 import { exportCsv } from '../export-csv';
 import { createTestDataContext } from '../test-database';
@@ -125,16 +126,21 @@ describe('a CSV report', () => {
     expect(parseText(csv).vehicles[0].name).toBe('=Van, "big"');
   });
 
-  it('is recognized with translated headers', async () => {
-    const csv = await exportCsv({ vehicles, entries: [buildEntry()] });
-    const translatedCsv = csv.replace(/^.*/, (header) =>
-      header.replace(/[A-Z][a-z -]{2,}/g, '見出し '),
-    );
+  it.each(LANGUAGES)('imports with its units when exported in $englishName', async ({ code }) => {
+    const settings = { language: code, distanceUnit: 'mi', volumeUnit: 'galUS' } as const;
+    const csv = await exportCsv({ vehicles, entries: [buildEntry()] }, settings);
 
-    expect(parseText(translatedCsv)).toMatchObject({
+    expect(parseText(csv)).toMatchObject({
       format: 'tankwatt',
       ambiguities: [],
-      entries: [{ totalCost: 50 }],
+      entries: [
+        {
+          odometer: matchApproximately(10_400),
+          quantity: matchApproximately(40),
+          totalCost: 50,
+          full: true,
+        },
+      ],
     });
   });
 

@@ -14,13 +14,13 @@ type ChartLegendProps = Pick<MonthlyChartProps, 'series' | 'selection' | 'format
 /** Names each series and shows its value in the selected month. */
 export function ChartLegend({ series, selection, formatValue }: ChartLegendProps): ReactElement {
   const { colorScheme } = useTheme();
-  const { formatMonth } = useFormatter();
+  const { capitalizeText, formatMonth } = useFormatter();
   const monthIndex = selection.months.indexOf(selection.selectedMonth);
 
   return (
     <View style={styles.legend}>
       <Text variant="labelSmall" isSecondary>
-        {formatMonth(selection.selectedMonth, 'withYear')}
+        {capitalizeText(formatMonth(selection.selectedMonth, 'withYear'))}
       </Text>
       {series.map(({ label, colorIndex, values }) => {
         const { color, hasSquareMarker } = getSeriesAppearance(colorIndex, colorScheme);

@@ -9,10 +9,9 @@ import { isFreeCharge } from '../../domain/entries/entry-input';
 import { useFormatter } from '../../i18n/localization-provider';
 import { SPACING } from '../../theme/metrics';
 import { Badge } from '../ui/badge';
-import { IconTile } from '../ui/icon-tile';
 import { ListRow } from '../ui/list-row';
 import { Text } from '../ui/text';
-import { ENTRY_KIND_ICONS } from './entry-kind-icons';
+import { EntryKindTile } from './entry-kind-tile';
 import { useConsumptionFormatter } from './use-consumption-formatter';
 
 interface EntryRowProps extends AccessibilityProps {
@@ -38,7 +37,7 @@ export function EntryRow({
   const date =
     today === undefined
       ? formatter.formatDate(recordedDate, 'dayMonthShort')
-      : formatter.formatRelativeDate(recordedDate, today);
+      : formatter.capitalizeText(formatter.formatRelativeDate(recordedDate, today));
   const title = fuelTypeName ?? t(`entries.kind.${entry.kind}`);
   const subtitle =
     entry.quantity === null
@@ -59,7 +58,7 @@ export function EntryRow({
       aria-label={[title, cost, subtitle, caption, vehicleName, entry.note, warning]
         .filter(Boolean)
         .join(', ')}
-      leading={<IconTile icon={ENTRY_KIND_ICONS[entry.kind]} colorRole={entry.kind} />}
+      leading={<EntryKindTile kind={entry.kind} />}
       title={title}
       value={cost}
       subtitle={subtitle}

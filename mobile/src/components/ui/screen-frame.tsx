@@ -5,7 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MINIMUM_TOUCH_TARGET, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme-provider';
 import { Text } from './text';
+import { useIsCompactScreen } from './use-is-compact-screen';
 import { useIsLargeText } from './use-is-large-text';
+
+const SMALLER_TITLE_VARIANTS = {
+  headline: 'titleLarge',
+  titleLarge: 'titleMedium',
+  titleMedium: 'titleSmall',
+} as const;
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -14,7 +21,7 @@ export interface ScreenHeaderProps {
 }
 
 interface ScreenFrameProps extends ScreenHeaderProps {
-  titleVariant: 'headline' | 'titleLarge' | 'titleMedium';
+  titleVariant: keyof typeof SMALLER_TITLE_VARIANTS;
   leading?: ReactNode;
   children: ReactNode;
 }
@@ -29,6 +36,7 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const variant = useIsCompactScreen() ? SMALLER_TITLE_VARIANTS[titleVariant] : titleVariant;
   const isLargeText = useIsLargeText();
   const isTitleBesideActions = Boolean(actions) && !isLargeText;
   return (
@@ -37,7 +45,7 @@ export function ScreenFrame({
         <View style={[styles.titleGroup, isTitleBesideActions && styles.titleGroupBesideActions]}>
           {leading}
           {title !== undefined && (
-            <Text role="heading" variant={titleVariant} maxFontSizeMultiplier={1.4}>
+            <Text role="heading" variant={variant} maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
           )}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
 import { Chip } from './chip';
+import { useIsCompactScreen } from './use-is-compact-screen';
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
@@ -22,7 +23,9 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const minWidth = `${Math.floor(99 / columnCount)}%` as const;
+  // Three labels fit a compact screen in more languages when each takes only the width it needs.
+  const hasEqualWidths = !useIsCompactScreen() || columnCount < 3;
+  const minWidth = hasEqualWidths ? (`${Math.floor(99 / columnCount)}%` as const) : undefined;
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.row}>
       {options.map((option) => (
@@ -45,5 +48,5 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
-  chip: { paddingHorizontal: SPACING.sm },
+  chip: { paddingHorizontal: 6 },
 });

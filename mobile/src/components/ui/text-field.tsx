@@ -9,6 +9,9 @@ import { InsideSheetContext } from './sheet-contexts';
 import { Text } from './text';
 import { useTextInputAppearance } from './use-text-input-appearance';
 
+/** A longer unit would hide the number in a half-width field, so it follows the label instead. */
+const MAXIMUM_INLINE_SUFFIX_LENGTH = 6;
+
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   /** Precedes the text in its own size: a currency symbol. */
@@ -45,9 +48,10 @@ export function TextField({
   const appearance = useTextInputAppearance(
     inputProps.multiline || showsPlaceholder ? 'bodyLarge' : variant,
   );
+  const isSuffixInLabel = !isLarge && (suffix?.length ?? 0) > MAXIMUM_INLINE_SUFFIX_LENGTH;
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={isSuffixInLabel ? `${label} (${suffix})` : label} hint={hint} error={error}>
       <View
         style={[
           getFieldBoxStyle(colors, { isFocused, hasError: error !== undefined }),
@@ -78,7 +82,7 @@ export function TextField({
             onBlur?.(event);
           }}
         />
-        {suffix !== undefined && (
+        {suffix !== undefined && !isSuffixInLabel && (
           <Text variant="labelMedium" isSecondary style={styles.suffix}>
             {suffix}
           </Text>

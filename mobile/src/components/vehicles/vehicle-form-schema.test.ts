@@ -29,7 +29,11 @@ it.each([
   ['name', '  ', 'Fill this in'],
   ['startOdometer', '', 'Fill this in'],
   ['startEvOdometer', '10,001', "Can't be more than the odometer"],
-  ['startOdometer', '10,401', 'Odometer out of order. The entry on 10 Mar 2027 shows 10,400 km.'],
+  [
+    'startOdometer',
+    '10,401',
+    'Odometer out of order. The entry on 10 Mar 2027 shows 10,400\u00a0km.',
+  ],
 ])('rejects %s "%s"', (fieldName, text, message) => {
   expect(parseValues({ [fieldName]: text }).error?.issues).toMatchObject([
     { path: [fieldName], message },

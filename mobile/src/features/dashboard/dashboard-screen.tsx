@@ -6,9 +6,9 @@ import { View } from 'react-native';
 
 import { ErrorState } from '../../components/ui/error-state';
 import { IconButton } from '../../components/ui/icon-button';
+import { Skeleton } from '../../components/ui/skeleton';
 import { TabScreen } from '../../components/ui/tab-screen';
 import { TextButton } from '../../components/ui/text-button';
-import { useIsCompactScreen } from '../../components/ui/use-is-compact-screen';
 import { useShowSaveError } from '../../components/ui/use-show-save-error';
 import { AddFirstVehicleCard } from '../../components/vehicles/add-first-vehicle-card';
 import { NoActiveVehicleCard } from '../../components/vehicles/no-active-vehicle-card';
@@ -22,19 +22,18 @@ import { getIsoMonth } from '../../domain/dates';
 import { useFormatter } from '../../i18n/localization-provider';
 import { useServices } from '../../platform/services';
 import { useToday } from '../../platform/use-today';
-import { useAccountSummary } from '../../sync/use-account-summary';
-import { DashboardSkeleton } from './dashboard-skeleton';
+import { useAccountState } from '../../sync/use-account-state';
 import { ImportLink } from './import-link';
-import { VehicleDashboard } from './vehicle-dashboard';
+import { DASHBOARD_SKELETON_BLOCKS, VehicleDashboard } from './vehicle-dashboard';
 
 export function DashboardScreen(): ReactElement {
-  const { formatMonth } = useFormatter();
+  const { capitalizeText, formatMonth } = useFormatter();
   const month = getIsoMonth(useToday());
   const selectionQuery = useVehicleSelectionQuery();
   const selection = selectionQuery.data;
 
   function renderBody(): ReactElement {
-    if (selectionQuery.isPending) return <DashboardSkeleton />;
+    if (selectionQuery.isPending) return <Skeleton blocks={DASHBOARD_SKELETON_BLOCKS} />;
     if (selectionQuery.isError) return <ErrorState onRetry={selectionQuery.refetch} />;
     const { vehicles, selectedVehicle } = selectionQuery.data;
     if (vehicles.length === 0) return <NoVehicleState />;
@@ -44,7 +43,7 @@ export function DashboardScreen(): ReactElement {
 
   return (
     <TabScreen
-      title={formatMonth(month, 'long')}
+      title={capitalizeText(formatMonth(month, 'long'))}
       actions={
         selection?.selectedVehicle && (
           <HeaderActions
@@ -68,7 +67,6 @@ function HeaderActions({ vehicles, selectedVehicleId }: HeaderActionsProps): Rea
   const { t } = useTranslation();
   const selectVehicleMutation = useSelectVehicleMutation();
   const showSaveError = useShowSaveError();
-  const isCompact = useIsCompactScreen();
   return (
     <>
       <VehicleSelector
@@ -77,7 +75,7 @@ function HeaderActions({ vehicles, selectedVehicleId }: HeaderActionsProps): Rea
         onSelect={(vehicleId) =>
           selectVehicleMutation.mutate(vehicleId, { onError: showSaveError })
         }
-        hasIcon={!isCompact}
+        hasIcon
         canAddVehicle
       />
       <IconButton
@@ -93,7 +91,7 @@ function HeaderActions({ vehicles, selectedVehicleId }: HeaderActionsProps): Rea
 function NoVehicleState(): ReactElement {
   const { t } = useTranslation();
   const hasServer = useServices().apiUrl !== null;
-  const isSignedOut = useAccountSummary().email === null;
+  const isSignedOut = useAccountState().email === null;
   return (
     <>
       <AddFirstVehicleCard />

@@ -11,7 +11,7 @@ import { MainFigure } from './main-figure';
 /** The last of `monthly`, followed by the month before it while the last has no entry. */
 export function MonthSummary({ monthly }: { monthly: readonly MonthFigures[] }): ReactElement {
   const { t } = useTranslation();
-  const { formatMonth, formatCostPer100, distanceUnitLabel } = useFormatter();
+  const { capitalizeText, formatMonth, formatCostPer100, distanceUnitLabel } = useFormatter();
   const [previousMonth, currentMonth] = monthly.slice(-2);
   if (previousMonth === undefined || currentMonth === undefined) {
     throw new Error(`monthly must have at least 2 elements, received ${monthly.length}`);
@@ -23,7 +23,7 @@ export function MonthSummary({ monthly }: { monthly: readonly MonthFigures[] }):
       <MonthTotalsCard figures={currentMonth} />
       {currentMonth.entryCount === 0 && previousMonth.entryCount > 0 && (
         <Section
-          title={formatMonth(previousMonth.month, 'long')}
+          title={capitalizeText(formatMonth(previousMonth.month, 'long'))}
           caption={t('statistics.amountPer100', {
             amount: formatCostPer100(previousMonth.costPer100Km),
             unit: distanceUnitLabel,

@@ -12,8 +12,8 @@ interface MonthHeaderProps {
 }
 
 export function MonthHeader({ month, totalCost }: MonthHeaderProps): ReactElement {
-  const { formatMonth, formatMoney } = useFormatter();
-  const title = formatMonth(month, 'withYear');
+  const { capitalizeText, formatMonth, formatMoney } = useFormatter();
+  const title = capitalizeText(formatMonth(month, 'withYear'));
   const total = formatMoney(totalCost);
   return (
     <View accessible role="heading" aria-label={`${title}, ${total}`} style={styles.header}>

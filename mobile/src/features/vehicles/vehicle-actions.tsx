@@ -51,5 +51,5 @@ export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactElement 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  links: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.screen },
+  links: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
 });

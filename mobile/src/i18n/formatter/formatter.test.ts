@@ -40,11 +40,11 @@ describe('numbers and money', () => {
 
 describe('units', () => {
   it('shows a short distance with one decimal', () => {
-    expect(usFormatter.formatDistance(400)).toBe('248.5 mi');
+    expect(usFormatter.formatDistance(400)).toBe('248.5\u00a0mi');
   });
 
   it('shows a long distance in whole units', () => {
-    expect(usFormatter.formatDistance(10_000)).toBe('6,214 mi');
+    expect(usFormatter.formatDistance(10_000)).toBe('6,214\u00a0mi');
   });
 
   it('converts a cost per 100 km to 100 mi', () => {
@@ -60,7 +60,7 @@ describe('units', () => {
   });
 
   it('never converts kWh', () => {
-    expect(usFormatter.formatQuantity(26.4, 'charge')).toBe('26.4 kWh');
+    expect(usFormatter.formatQuantity(26.4, 'charge')).toBe('26.4\u00a0kWh');
   });
 });
 
@@ -77,6 +77,12 @@ describe('dates', () => {
 
   it('shows the time at the location where an entry was recorded', () => {
     expect(formatter.formatRecordedTime('2027-03-31T18:00:00-07:00')).toBe('18:00');
+  });
+
+  it('names a Greek month in the nominative', () => {
+    const localization = createTestLocalization({ language: 'el' }, 'GR');
+
+    expect(localization.formatter.formatMonth('2027-03', 'long')).toBe('Μάρτιος');
   });
 
   it('names Gregorian months in a locale with another default calendar', () => {

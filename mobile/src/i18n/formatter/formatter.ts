@@ -9,6 +9,8 @@ import { createUnitFormatter, type UnitFormatter } from './unit-formatter';
 export interface Formatter extends NumberFormatter, UnitFormatter, DateFormatter {
   /** The app's language with the device's region. */
   locale: string;
+  /** For a month or weekday that starts a line, since many languages write them in lower case. */
+  capitalizeText: (text: string) => string;
 }
 
 interface FormatterOptions {
@@ -27,6 +29,7 @@ export function createFormatter({
   const numberFormatter = createNumberFormatter(locale, settings.currency, t);
   return {
     locale,
+    capitalizeText: (text) => text.charAt(0).toUpperCase() + text.slice(1),
     ...numberFormatter,
     ...createUnitFormatter(numberFormatter, settings, t),
     ...createDateFormatter(locale, uses24HourClock, t),

@@ -14,6 +14,11 @@ import {
 } from '../../domain/units';
 import type { NumberFormatter } from './number-formatter';
 
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Replaces a figure that the data does not support. */
+export const MISSING_VALUE = '—';
+
 /** Takes stored values (km, litres, kWh) and displays them in the user's units. */
 export interface UnitFormatter {
   /** `km` */
@@ -26,6 +31,8 @@ export interface UnitFormatter {
   getConsumptionUnitLabel: (kind: EntryKind) => string;
   /** `248.5 mi`, and whole units from 1,000. */
   formatDistance: (distanceKm: number) => string;
+  /** `12,400.5 km`: keeps the decimal at any size, as an odometer field does. */
+  formatExactDistance: (distanceKm: number) => string;
   /** `28.6 L` */
   formatQuantity: (storedQuantity: number, kind: EntryKind) => string;
   /** `€1.769/L` */
@@ -58,22 +65,26 @@ export function createUnitFormatter(
     getUnitPriceLabel: (kind) => `${getCurrencySymbol()}/${getQuantityUnitLabel(kind)}`,
     formatDistance: (distanceKm) => {
       const distance = toDisplayDistance(distanceKm, distanceUnit);
-      return `${formatNumber(distance, distance < 1000 ? 1 : 0)} ${distanceUnitLabel}`;
+      return `${formatNumber(distance, distance < 1000 ? 1 : 0)}${NO_BREAK_SPACE}${distanceUnitLabel}`;
     },
+    formatExactDistance: (distanceKm) =>
+      `${formatNumber(toDisplayDistance(distanceKm, distanceUnit), 1)} ${distanceUnitLabel}`,
     formatQuantity: (storedQuantity, kind) => {
       const quantity = toDisplayQuantity(storedQuantity, getQuantityUnit(kind, volumeUnit));
-      return `${formatNumber(quantity, 2)} ${getQuantityUnitLabel(kind)}`;
+      return `${formatNumber(quantity, 2)}${NO_BREAK_SPACE}${getQuantityUnitLabel(kind)}`;
     },
     formatUnitPrice: (storedUnitPrice, kind, maximumDecimals = UNIT_PRICE_DECIMALS) => {
       const unitPrice = toDisplayUnitPrice(storedUnitPrice, getQuantityUnit(kind, volumeUnit));
       return `${formatMoney(unitPrice, maximumDecimals)}/${getQuantityUnitLabel(kind)}`;
     },
     formatCostPer100: (costPer100Km) =>
-      costPer100Km === null ? '—' : formatMoney(toDisplayCostPer100(costPer100Km, distanceUnit)),
+      costPer100Km === null
+        ? MISSING_VALUE
+        : formatMoney(toDisplayCostPer100(costPer100Km, distanceUnit)),
     formatConsumption: (quantityPer100Km, kind) => {
       const unit = getConsumptionUnit(kind, consumptionUnit);
       const consumption = toDisplayConsumption(quantityPer100Km, unit);
-      return `${formatNumber(consumption, 1, 1)} ${getConsumptionUnitLabel(kind)}`;
+      return `${formatNumber(consumption, 1, 1)}${NO_BREAK_SPACE}${getConsumptionUnitLabel(kind)}`;
     },
   };
 }

@@ -29,7 +29,7 @@ export function CalendarHeader({
   return (
     <View style={styles.header}>
       <Text role="heading" variant="titleMedium" style={styles.title}>
-        {formatter.formatMonth(month, 'withYear')}
+        {formatter.capitalizeText(formatter.formatMonth(month, 'withYear'))}
       </Text>
       <View style={styles.buttons}>
         {month !== currentMonth && fitsTodayButton && (

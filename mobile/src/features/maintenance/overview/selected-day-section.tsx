@@ -30,7 +30,8 @@ export function SelectedDaySection({
 }: SelectedDaySectionProps): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const title = useFormatter().formatDate(date, 'weekdayDayMonth');
+  const { capitalizeText, formatDate } = useFormatter();
+  const title = capitalizeText(formatDate(date, 'weekdayDayMonth'));
 
   if (statuses.length === 0 && serviceRecords.length === 0) {
     // The screen opens on today, where an empty section would displace the reminder lists.

@@ -13,8 +13,11 @@ const schedule = buildReminder({ mode: 'both', dueDate: '2027-06-01', dueOdomete
 
 it.each([
   [{ mode: 'date' }, "We'll remind you on 29 May at 09:00."],
-  [{ mode: 'odometer' }, "We'll remind you when you log 24,500 km or more."],
-  [{ mode: 'both' }, "We'll remind you on 29 May at 09:00 or at 24,500 km, whichever comes first."],
+  [{ mode: 'odometer' }, "We'll remind you when you log 24,500\u00a0km or more."],
+  [
+    { mode: 'both' },
+    "We'll remind you on 29 May at 09:00 or at 24,500\u00a0km, whichever comes first.",
+  ],
   [{ dueDate: '2027-03-25' }, "We'll remind you as soon as you save."],
   [{ dueOdometer: 20_500 }, "We'll remind you as soon as you save."],
 ])('summarizes %o as "%s"', (overrides, expected) => {
