@@ -17,7 +17,10 @@ export function useMonthSelection(
   const selectedMonth =
     months.find((month) => month === pressedMonth) ??
     months.filter((_, index) => hasData(index)).at(-1);
-  if (selectedMonth === undefined)
-    throw new Error('hasData must be true for at least one of months');
+  if (selectedMonth === undefined) {
+    throw new Error(
+      `hasData must be true for at least one of months, received ${months.join(', ')}`,
+    );
+  }
   return { months, selectedMonth, onSelectMonth: setPressedMonth };
 }

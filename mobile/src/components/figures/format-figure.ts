@@ -1,7 +1,8 @@
-/** Returns a dash for a `figure` that the data does not support. */
+import { MISSING_VALUE } from '../../i18n/formatter/unit-formatter';
+
 export function formatFigure(
   figure: number | null,
   formatValue: (value: number) => string,
 ): string {
-  return figure === null ? '—' : formatValue(figure);
+  return figure === null ? MISSING_VALUE : formatValue(figure);
 }

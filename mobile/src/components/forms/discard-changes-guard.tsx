@@ -39,7 +39,6 @@ export function DiscardChangesGuard<Values extends FieldValues, Output>({
       message={t('validation.discardMessage')}
       confirmLabel={t('validation.discard')}
       cancelLabel={t('validation.keepEditing')}
-      isDestructive
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
     />

@@ -11,7 +11,7 @@ import { TextField, type TextFieldProps } from '../ui/text-field';
 
 export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
-  'ref' | 'value' | 'error'
+  'ref' | 'value' | 'error' | 'onChangeText' | 'onBlur'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
@@ -26,8 +26,6 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   dependentNames,
   formatOnBlur,
-  onChangeText,
-  onBlur,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
   const {
@@ -41,15 +39,11 @@ export function FormTextField<Values extends FieldValues, Output>({
       ref={ref}
       value={value}
       error={fieldState.error?.message}
-      onChangeText={(text) => {
-        field.onChange(text);
-        onChangeText?.(text);
-      }}
-      onBlur={(event) => {
+      onChangeText={field.onChange}
+      onBlur={() => {
         const formattedText = formatOnBlur?.(value) ?? value;
         if (formattedText !== value) field.onChange(formattedText);
         field.onBlur();
-        onBlur?.(event);
       }}
     />
   );

@@ -5,7 +5,7 @@ import { useShowSaveError } from '../ui/use-show-save-error';
 
 interface ClosingAction {
   /** Runs `write` once, even on a double tap, and closes the screen unless it fails. */
-  closeAfter: (write: () => Promise<void>) => Promise<void>;
+  writeAndClose: (write: () => Promise<void>) => Promise<void>;
   isClosing: boolean;
 }
 
@@ -14,7 +14,7 @@ export function useClosingAction(): ClosingAction {
   const [isClosing, setIsClosing] = useState(false);
   const isLockedRef = useRef(false);
 
-  async function closeAfter(write: () => Promise<void>): Promise<void> {
+  async function writeAndClose(write: () => Promise<void>): Promise<void> {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
     setIsClosing(true);
@@ -28,5 +28,5 @@ export function useClosingAction(): ClosingAction {
     }
   }
 
-  return { closeAfter, isClosing };
+  return { writeAndClose, isClosing };
 }

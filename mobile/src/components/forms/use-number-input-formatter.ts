@@ -1,7 +1,7 @@
 import { formatNumberInput, type NumberInputFormat } from '../../domain/number-input';
 import { useFormatter } from '../../i18n/localization-provider';
 
-export type NumberInputFormatter = (value: number | null, format: NumberInputFormat) => string;
+type NumberInputFormatter = (value: number | null, format: NumberInputFormat) => string;
 
 /** Returns a function that gives the text of a number field for a value in display units. */
 export function useNumberInputFormatter(): NumberInputFormatter {

@@ -10,7 +10,6 @@ import {
   CheckShape,
   CloudShape,
   DocumentShape,
-  EnvelopeShape,
   ReceiptShape,
   SearchShape,
   TrafficConeShape,
@@ -25,7 +24,6 @@ const SHAPES = {
   calendar: CalendarShape,
   document: DocumentShape,
   cloud: CloudShape,
-  envelope: EnvelopeShape,
   success: CheckShape,
   error: TrafficConeShape,
 };

@@ -86,17 +86,6 @@ export function CloudShape(): ReactElement {
   );
 }
 
-export function EnvelopeShape(): ReactElement {
-  return (
-    <>
-      <Rect x={110} y={62} width={130} height={78} rx={8} fill={blue} />
-      <Rect x={126} y={26} width={98} height={96} rx={8} fill={white} />
-      <Path d="M144 48h62M144 64h44" />
-      <Path d="m110 70 65 38 65-38v62a8 8 0 0 1-8 8H118a8 8 0 0 1-8-8Z" fill={blue} />
-    </>
-  );
-}
-
 export function CheckShape(): ReactElement {
   return (
     <>

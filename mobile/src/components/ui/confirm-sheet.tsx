@@ -9,7 +9,6 @@ interface ConfirmSheetProps extends SheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  isDestructive?: boolean;
   isBusy?: boolean;
   /** The caller closes the sheet. */
   onConfirm: () => void;
@@ -17,12 +16,11 @@ interface ConfirmSheetProps extends SheetProps {
   children?: ReactNode;
 }
 
-/** Asks before an action that has no Undo. */
+/** Asks before a destructive action that has no Undo. */
 export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel,
-  isDestructive = false,
   isBusy,
   onConfirm,
   children,
@@ -33,12 +31,7 @@ export function ConfirmSheet({
     <Sheet {...sheetProps}>
       <Text isSecondary>{message}</Text>
       {children}
-      <Button
-        variant={isDestructive ? 'destructive' : 'primary'}
-        label={confirmLabel}
-        isBusy={isBusy}
-        onPress={onConfirm}
-      />
+      <Button variant="destructive" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
       <Button
         variant="secondary"
         label={cancelLabel ?? t('common.cancel')}

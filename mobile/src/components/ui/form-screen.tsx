@@ -12,7 +12,7 @@ import { useShowToast } from './toast-provider';
 /** Keeps the rest of the focused field, and the hint or error below it, above the footer. */
 const FOCUSED_FIELD_MARGIN = SPACING.xxl + SPACING.lg;
 
-interface FormScreenProps extends ScreenHeaderProps, BackButtonProps {
+interface FormScreenProps extends ScreenHeaderProps, Pick<BackButtonProps, 'backIcon'> {
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -22,7 +22,6 @@ export function FormScreen({
   title,
   actions,
   backIcon = 'close',
-  onBack,
   footer,
   children,
 }: FormScreenProps): ReactElement {
@@ -37,7 +36,7 @@ export function FormScreen({
     <ScreenFrame
       title={title}
       titleVariant="titleMedium"
-      leading={<BackButton backIcon={backIcon} onBack={onBack} />}
+      leading={<BackButton backIcon={backIcon} />}
       actions={actions}
     >
       <KeyboardAwareScrollView

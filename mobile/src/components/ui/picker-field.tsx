@@ -7,14 +7,14 @@ import { Touchable } from './touchable';
 
 interface PickerFieldProps extends FieldFrameProps {
   value: string | null;
-  placeholder?: string;
+  placeholder: string;
   onPress: () => void;
 }
 
 /** Looks like a `TextField` and opens a picker. */
 export function PickerField({
   value,
-  placeholder = '',
+  placeholder,
   onPress,
   ...frameProps
 }: PickerFieldProps): ReactElement {

@@ -9,7 +9,6 @@ interface SelectRowProps<Value> {
   value: Value | null | undefined;
   /** Shown when no option has `value`. */
   placeholder?: string;
-  error?: string;
   onSelect: (value: Value) => void;
 }
 
@@ -17,7 +16,6 @@ interface SelectRowProps<Value> {
 export function SelectRow<Value extends string | number | null>({
   label,
   placeholder,
-  error,
   ...selectProps
 }: SelectRowProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -27,7 +25,6 @@ export function SelectRow<Value extends string | number | null>({
       <ValueRow
         label={label}
         value={selectedOption?.label ?? placeholder}
-        error={error}
         onPress={() => setIsOpen(true)}
       />
       <SelectSheet

@@ -5,7 +5,7 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme-provider';
 
-interface SkeletonProps {
+export interface SkeletonProps {
   /** One block per element of the loaded screen. The default width is the full width. */
   blocks: readonly { height: number; width?: DimensionValue }[];
 }

@@ -7,10 +7,8 @@ import type { EditableVehicle } from '../../data/vehicles/editable-vehicle-repos
 import type { NewVehicle } from '../../data/vehicles/vehicles-repository';
 import { BUILT_IN_FUEL_TYPE_IDS } from '../../domain/built-in-fuel-types';
 import { pickChangedFields } from '../../domain/changed-fields';
-import { DISTANCE_INPUT } from '../../domain/number-input';
-import { toDisplayDistance } from '../../domain/units';
 import { useFormatter } from '../../i18n/localization-provider';
-import { useNumberInputFormatter } from '../forms/use-number-input-formatter';
+import { useDistanceInputFormatter } from '../forms/use-distance-input-formatter';
 import { createVehicleFormSchema, type VehicleFormValues } from './vehicle-form-schema';
 
 export type VehicleForm = UseFormReturn<VehicleFormValues, unknown, NewVehicle>;
@@ -26,12 +24,7 @@ export function useVehicleForm(editableVehicle?: EditableVehicle): VehicleFormSt
   const formatter = useFormatter();
   const { t } = useTranslation();
   const { distanceUnit } = useSettings();
-  const formatNumberInput = useNumberInputFormatter();
-
-  function formatOdometer(odometerKm: number | null = null): string {
-    if (odometerKm === null) return '';
-    return formatNumberInput(toDisplayDistance(odometerKm, distanceUnit), DISTANCE_INPUT);
-  }
+  const formatDistanceInput = useDistanceInputFormatter();
 
   const schema = createVehicleFormSchema({ t, formatter, distanceUnit, firstReadings });
   const form = useForm({
@@ -39,8 +32,8 @@ export function useVehicleForm(editableVehicle?: EditableVehicle): VehicleFormSt
     defaultValues: {
       name: vehicle?.name ?? '',
       kind: vehicle?.kind ?? 'gas',
-      startOdometer: formatOdometer(vehicle?.startOdometer),
-      startEvOdometer: formatOdometer(vehicle?.startEvOdometer),
+      startOdometer: formatDistanceInput(vehicle?.startOdometer ?? null),
+      startEvOdometer: formatDistanceInput(vehicle?.startEvOdometer ?? null),
       defaultFuelTypeId: vehicle ? vehicle.defaultFuelTypeId : BUILT_IN_FUEL_TYPE_IDS.petrol95,
     },
   });

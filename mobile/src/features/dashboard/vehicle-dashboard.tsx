@@ -7,9 +7,9 @@ import { EnergySplitCard } from '../../components/figures/energy-split-card';
 import { NextReminderCard } from '../../components/reminders/next-reminder-card';
 import { Button } from '../../components/ui/button';
 import { EmptyState } from '../../components/ui/empty-state';
-import { ErrorState } from '../../components/ui/error-state';
 import { RowGroup } from '../../components/ui/row-group';
 import { Section } from '../../components/ui/section';
+import { UnloadedState } from '../../components/ui/unloaded-state';
 import { useVehicleFiguresQuery } from '../../data/figures/figures-hooks';
 import { useLatestEntriesQuery } from '../../data/history/history-hooks';
 import type { EntryListItem } from '../../data/history/history-repository';
@@ -19,11 +19,17 @@ import { getMonthlyPeriod, MAXIMUM_CHART_MONTH_COUNT } from '../../domain/vehicl
 import { useFormatter } from '../../i18n/localization-provider';
 import { useToday } from '../../platform/use-today';
 import { ConsumptionTrendCards } from './consumption-trend-cards';
-import { DashboardSkeleton } from './dashboard-skeleton';
 import { ImportLink } from './import-link';
 import { MonthSummary } from './month-summary';
 
 const LATEST_ENTRY_COUNT = 3;
+
+export const DASHBOARD_SKELETON_BLOCKS = [
+  { height: 80, width: '70%' },
+  { height: 80 },
+  { height: 200 },
+  { height: 190 },
+] as const;
 
 interface VehicleDashboardProps {
   vehicle: ListedVehicle;
@@ -35,14 +41,14 @@ export function VehicleDashboard({ vehicle, month }: VehicleDashboardProps): Rea
   const figuresQuery = useVehicleFiguresQuery(vehicle, period);
   const latestEntriesQuery = useLatestEntriesQuery(vehicle.id, LATEST_ENTRY_COUNT);
 
-  if (figuresQuery.isError || latestEntriesQuery.isError) {
+  if (!figuresQuery.isSuccess || !latestEntriesQuery.isSuccess) {
     return (
-      <ErrorState
-        onRetry={() => Promise.all([figuresQuery.refetch(), latestEntriesQuery.refetch()])}
+      <UnloadedState
+        queries={[figuresQuery, latestEntriesQuery]}
+        skeletonBlocks={DASHBOARD_SKELETON_BLOCKS}
       />
     );
   }
-  if (figuresQuery.isPending || latestEntriesQuery.isPending) return <DashboardSkeleton />;
   if (latestEntriesQuery.data.length === 0) {
     return (
       <>

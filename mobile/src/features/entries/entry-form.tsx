@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteEntry } from '../../components/entries/use-delete-entry';
 import { DiscardChangesGuard } from '../../components/forms/discard-changes-guard';
-import { useNumberInputFormatter } from '../../components/forms/use-number-input-formatter';
+import { useDistanceInputFormatter } from '../../components/forms/use-distance-input-formatter';
 import { FormScreen } from '../../components/ui/form-screen';
 import { navigateBack } from '../../components/ui/navigation';
 import { TextButton } from '../../components/ui/text-button';
@@ -14,8 +14,6 @@ import {
   createSavedEntryInput,
   type EntryInputContext,
 } from '../../domain/entries/entry-input';
-import { DISTANCE_INPUT } from '../../domain/number-input';
-import { toDisplayDistance } from '../../domain/units';
 import { useServices } from '../../platform/services';
 import { AmountFields } from './amounts/amount-fields';
 import { EntryDetails } from './entry-details';
@@ -36,17 +34,15 @@ interface EntryFormProps {
 export function EntryForm({ title, inputContext }: EntryFormProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const formatNumberInput = useNumberInputFormatter();
+  const formatDistanceInput = useDistanceInputFormatter();
   const deleteEntry = useDeleteEntry();
   const [isDeleting, setIsDeleting] = useState(false);
-  const { savedEntry, defaultVehicle, settings, vehicles } = inputContext;
+  const { savedEntry, defaultVehicle, vehicles } = inputContext;
 
   const [defaultValues] = useState(() =>
     savedEntry === null
       ? createNewEntryInput(defaultVehicle.id, clock.now())
-      : createSavedEntryInput(savedEntry, (readingKm) =>
-          formatNumberInput(toDisplayDistance(readingKm, settings.distanceUnit), DISTANCE_INPUT),
-        ),
+      : createSavedEntryInput(savedEntry, formatDistanceInput),
   );
   const form = useForm({ defaultValues, resolver: useEntryResolver(inputContext) });
   const contextValue = useMemo(() => ({ form, inputContext }), [form, inputContext]);

@@ -22,7 +22,7 @@ export function useEntryResolver(
   const { clock } = useServices();
   const readAdjacentReadings = useAdjacentReadingsReader();
 
-  function translateError(code: EntryErrorCode, kind: EntryKind): string {
+  function translateErrorCode(code: EntryErrorCode, kind: EntryKind): string {
     switch (code) {
       case 'required':
       case 'notANumber':
@@ -58,7 +58,7 @@ export function useEntryResolver(
     const kind = selectKind(input, inputContext);
     const fieldErrors = Object.entries(errors).map(([name, code]) => [
       name,
-      { type: code, message: translateError(code, kind) },
+      { type: code, message: translateErrorCode(code, kind) },
     ]);
     return { values: {}, errors: Object.fromEntries(fieldErrors) };
   };

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ENTRY_KIND_ICONS } from '../../components/entries/entry-kind-icons';
+import { EntryKindTile } from '../../components/entries/entry-kind-tile';
 import { Banner } from '../../components/ui/banner';
 import { IconTile } from '../../components/ui/icon-tile';
 import { ListRow } from '../../components/ui/list-row';
@@ -68,7 +68,7 @@ function SummaryRows({ summary }: { summary: ReportSummary }): ReactElement {
       {summary.fuelTypeTotals.map((total) => (
         <ListRow
           key={getFuelTypeTotalKey(total)}
-          leading={<IconTile icon={ENTRY_KIND_ICONS[total.kind]} colorRole={total.kind} />}
+          leading={<EntryKindTile kind={total.kind} />}
           title={total.fuelTypeName}
           subtitle={
             total.quantity === null ? undefined : formatQuantity(total.quantity, total.kind)

@@ -13,29 +13,33 @@ import { FuelTypeForm } from './fuel-type-form';
 export function FuelTypeEditorScreen(): ReactElement {
   const { t } = useTranslation();
   const { id, energy } = useLocalSearchParams<{ id?: string; energy?: string }>();
-  const query = useFuelTypeEditorQuery(id);
+  const editorQuery = useFuelTypeEditorQuery(id);
   const title = id === undefined ? t('fuelTypes.newTitle') : t('fuelTypes.editTitle');
-  const storedFuelType = query.data?.fuelTypes.find((type) => type.id === id && !type.deleted);
+  const storedFuelType = editorQuery.data?.fuelTypes.find(
+    (type) => type.id === id && !type.deleted,
+  );
   // Read once, so that a sync or a deletion does not replace the form.
   const [fuelType, setFuelType] = useState(storedFuelType);
   if (storedFuelType && storedFuelType.id !== fuelType?.id) setFuelType(storedFuelType);
 
-  if (query.data && (id === undefined || fuelType)) {
+  if (editorQuery.data && (id === undefined || fuelType)) {
     return (
       <FuelTypeForm
         title={title}
         fuelType={fuelType}
-        fuelTypes={query.data.fuelTypes}
+        fuelTypes={editorQuery.data.fuelTypes}
         initialEnergy={energy === 'electric' ? 'electric' : 'liquid'}
-        isEnergyLocked={query.data.hasEntries}
+        isEnergyLocked={editorQuery.data.hasEntries}
       />
     );
   }
   return (
     <FormScreen title={title}>
-      {query.isPending && <Skeleton blocks={[{ height: 48 }, { height: 76 }, { height: 76 }]} />}
-      {query.isError && <ErrorState onRetry={query.refetch} />}
-      {query.isSuccess && <MissingRecordState />}
+      {editorQuery.isPending && (
+        <Skeleton blocks={[{ height: 48 }, { height: 76 }, { height: 76 }]} />
+      )}
+      {editorQuery.isError && <ErrorState onRetry={editorQuery.refetch} />}
+      {editorQuery.isSuccess && <MissingRecordState />}
     </FormScreen>
   );
 }

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ENTRY_KIND_ICONS } from '../../components/entries/entry-kind-icons';
 import { DiscardChangesGuard } from '../../components/forms/discard-changes-guard';
 import { FormNumberField } from '../../components/forms/form-number-field';
 import { FormTextField } from '../../components/forms/form-text-field';
@@ -32,7 +33,6 @@ import { getUnitPriceInput } from '../../domain/number-input';
 import { getQuantityUnit, toDisplayUnitPrice } from '../../domain/units';
 import { ENTRY_KIND_BY_ENERGY } from '../../domain/vehicle-kinds';
 import { useFormatter } from '../../i18n/localization-provider';
-import { ENERGY_APPEARANCE } from './energy-appearance';
 import { createFuelTypeFormSchema, listUnavailableNames } from './fuel-type-form-schema';
 import { useDeleteFuelType } from './use-delete-fuel-type';
 
@@ -65,7 +65,7 @@ export function FuelTypeForm({
   const { mutateAsync: createFuelType } = useCreateFuelTypeMutation();
   const { mutateAsync: updateFuelType } = useUpdateFuelTypeMutation();
   const deleteFuelType = useDeleteFuelType();
-  const { closeAfter, isClosing } = useClosingAction();
+  const { writeAndClose, isClosing } = useClosingAction();
 
   const priceFormat = getUnitPriceInput(settings.currency);
   const unavailableNames = listUnavailableNames(fuelTypes, fuelType?.name);
@@ -104,7 +104,7 @@ export function FuelTypeForm({
           options={ENERGY_KINDS.map((value) => ({
             value,
             label: t(`fuelTypes.energy.${value}`),
-            icon: ENERGY_APPEARANCE[value].icon,
+            icon: ENTRY_KIND_ICONS[ENTRY_KIND_BY_ENERGY[value]],
             isDisabled: isEnergyLocked && value !== energy,
           }))}
           value={energy}
@@ -132,7 +132,7 @@ export function FuelTypeForm({
         <TextButton
           label={t('fuelTypes.deleteNamed', { name: fuelType.name })}
           isDestructive
-          onPress={() => closeAfter(() => deleteFuelType(fuelType))}
+          onPress={() => writeAndClose(() => deleteFuelType(fuelType))}
         />
       )}
       <DiscardChangesGuard control={form.control} isDisabled={isClosing} />

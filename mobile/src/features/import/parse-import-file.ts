@@ -7,7 +7,7 @@ import type {
   ImportOptions,
 } from './parser/import-types';
 import { listOpenQuestions, parseRows } from './parser/parse-rows';
-import { FileRefusal, type RefusalReason } from './parser/refusal';
+import { RefusedFileError, type RefusalReason } from './parser/refusal';
 import type { RowError } from './parser/row-error';
 
 interface FileError {
@@ -36,7 +36,7 @@ export function parseImportFile(bytes: Uint8Array, options: ImportOptions = {}):
     const { format, vehicles, rowErrors } = file;
     return { format, vehicles, rowErrors, ambiguities: listOpenQuestions(file, options) };
   } catch (error) {
-    if (!(error instanceof FileRefusal)) throw error;
+    if (!(error instanceof RefusedFileError)) throw error;
     return {
       format: null,
       vehicles: [],

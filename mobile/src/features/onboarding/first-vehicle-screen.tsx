@@ -18,19 +18,22 @@ export function FirstVehicleScreen(): ReactElement {
   const { t } = useTranslation();
   const { form } = useVehicleForm();
   const { mutateAsync: createVehicle } = useCreateVehicleMutation();
-  const completion = useCompleteOnboardingMutation();
+  const completeOnboardingMutation = useCompleteOnboardingMutation();
   const showSaveError = useShowSaveError();
 
   const { submit, isSubmitting } = useFormSubmit(form, async (vehicle) => {
     // Completion is idempotent, so it runs first: a retry cannot create the vehicle twice.
-    await completion.mutateAsync();
+    await completeOnboardingMutation.mutateAsync();
     await createVehicle(vehicle);
     returnToDashboard();
   });
 
   function skipVehicle(): void {
     form.reset();
-    completion.mutate(undefined, { onSuccess: returnToDashboard, onError: showSaveError });
+    completeOnboardingMutation.mutate(undefined, {
+      onSuccess: returnToDashboard,
+      onError: showSaveError,
+    });
   }
 
   return (

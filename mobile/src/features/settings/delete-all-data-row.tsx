@@ -11,7 +11,7 @@ import { Text } from '../../components/ui/text';
 import { useShowSaveError } from '../../components/ui/use-show-save-error';
 import { useEraseDatabaseMutation } from '../../data/device-state/device-state-hooks';
 import { useServices } from '../../platform/services';
-import { useAccountSummary } from '../../sync/use-account-summary';
+import { useAccountState } from '../../sync/use-account-state';
 import { useSignOut } from '../../sync/use-sign-out';
 import { useTheme } from '../../theme/theme-provider';
 
@@ -20,12 +20,12 @@ export function DeleteAllDataRow(): ReactElement {
   const { colors } = useTheme();
   const { fileAccess } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { hasCloudCopy, unsyncedChangeCount } = useAccountSummary();
+  const { hasCloudCopy, unsyncedChangeCount } = useAccountState();
   const signOut = useSignOut();
   const { mutateAsync: eraseDatabase } = useEraseDatabaseMutation();
   const showSaveError = useShowSaveError();
 
-  const deletion = useMutation({
+  const deleteMutation = useMutation({
     networkMode: 'always',
     mutationFn: async () => {
       await signOut();
@@ -53,9 +53,8 @@ export function DeleteAllDataRow(): ReactElement {
         title={t('settings.deleteAllTitle')}
         message={t('settings.deleteAllMessage')}
         confirmLabel={t('settings.deleteAllConfirm')}
-        isDestructive
-        isBusy={deletion.isPending}
-        onConfirm={deletion.mutate}
+        isBusy={deleteMutation.isPending}
+        onConfirm={deleteMutation.mutate}
         onClose={() => setIsConfirming(false)}
       >
         {hasCloudCopy && <Text isSecondary>{t('settings.cloudCopyRemains')}</Text>}

@@ -7,14 +7,14 @@ import { LanguageRow } from '../../components/settings/language-row';
 import { RowGroup } from '../../components/ui/row-group';
 import { StackScreen } from '../../components/ui/stack-screen';
 import { ValueRow } from '../../components/ui/value-row';
-import { useAccountSummary } from '../../sync/use-account-summary';
+import { useAccountState } from '../../sync/use-account-state';
 import { AppearanceSection } from './appearance-section';
 import { DeleteAllDataRow } from './delete-all-data-row';
 import { UnitsSection } from './units-section';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { email } = useAccountSummary();
+  const { email } = useAccountState();
   useLayoutDirectionReload();
 
   return (

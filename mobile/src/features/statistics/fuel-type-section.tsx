@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ENTRY_KIND_ICONS } from '../../components/entries/entry-kind-icons';
+import { EntryKindTile } from '../../components/entries/entry-kind-tile';
 import { useAveragePriceFormatter } from '../../components/figures/use-average-price-formatter';
-import { IconTile } from '../../components/ui/icon-tile';
 import { ListRow } from '../../components/ui/list-row';
 import { RowGroup } from '../../components/ui/row-group';
 import { Section } from '../../components/ui/section';
@@ -25,7 +24,7 @@ export function FuelTypeSection({
         {fuelTypes.map(({ fuelTypeId, name, kind, totalCost, quantity, averageUnitPrice }) => (
           <ListRow
             key={`${fuelTypeId} ${kind}`}
-            leading={<IconTile icon={ENTRY_KIND_ICONS[kind]} colorRole={kind} />}
+            leading={<EntryKindTile kind={kind} />}
             title={name ?? t('common.fuelType')}
             value={formatMoney(totalCost)}
             subtitle={quantity === null ? undefined : formatQuantity(quantity, kind)}

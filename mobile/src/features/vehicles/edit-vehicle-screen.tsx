@@ -26,14 +26,14 @@ const SKELETON_BLOCKS = [{ height: 76 }, { height: 188 }, { height: 76 }, { heig
 export function EditVehicleScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useEditableVehicleQuery(id);
+  const vehicleQuery = useEditableVehicleQuery(id);
 
-  if (query.data) return <EditVehicleForm editableVehicle={query.data} />;
+  if (vehicleQuery.data) return <EditVehicleForm editableVehicle={vehicleQuery.data} />;
   return (
     <FormScreen title={t('vehicles.editTitle')}>
-      {query.isPending && <Skeleton blocks={SKELETON_BLOCKS} />}
-      {query.isError && <ErrorState onRetry={query.refetch} />}
-      {query.isSuccess && <MissingRecordState />}
+      {vehicleQuery.isPending && <Skeleton blocks={SKELETON_BLOCKS} />}
+      {vehicleQuery.isError && <ErrorState onRetry={vehicleQuery.refetch} />}
+      {vehicleQuery.isSuccess && <MissingRecordState />}
     </FormScreen>
   );
 }
@@ -44,7 +44,7 @@ function EditVehicleForm({ editableVehicle }: { editableVehicle: EditableVehicle
   const { form, getChangedFields } = useVehicleForm(editableVehicle);
   const { mutateAsync: updateVehicle } = useUpdateVehicleMutation();
   const setVehicleArchived = useSetVehicleArchived();
-  const { closeAfter, isClosing } = useClosingAction();
+  const { writeAndClose, isClosing } = useClosingAction();
   const { submit, isSubmitting } = useFormSubmit(form, async (fields) => {
     await updateVehicle({ id: vehicle.id, changes: getChangedFields(fields) });
     navigateBack();
@@ -59,7 +59,7 @@ function EditVehicleForm({ editableVehicle }: { editableVehicle: EditableVehicle
       {!vehicle.archived && (
         <TextButton
           label={t('vehicles.archive')}
-          onPress={() => closeAfter(() => setVehicleArchived(vehicle, true))}
+          onPress={() => writeAndClose(() => setVehicleArchived(vehicle, true))}
         />
       )}
       <DiscardChangesGuard control={form.control} isDisabled={isClosing} />

@@ -43,7 +43,6 @@ export function ReplaceDataSheet({
       title={t('account.merge.replaceTitle')}
       message={t('account.merge.replaceMessage')}
       confirmLabel={t('account.merge.replaceConfirm')}
-      isDestructive
       isBusy={request.isPending}
       onConfirm={request.send}
       onClose={handleClose}

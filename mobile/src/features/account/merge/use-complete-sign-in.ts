@@ -22,11 +22,11 @@ export function useCompleteSignIn(): CompleteSignIn {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const publishDataChange = usePublishDataChange();
-  const completeOnboarding = useCompleteOnboardingMutation();
+  const completeOnboardingMutation = useCompleteOnboardingMutation();
 
   return async (session, storeSession = startSession) => {
     // Settings written after `storeSession` would be newer than the account's and replace them.
-    await completeOnboarding.mutateAsync();
+    await completeOnboardingMutation.mutateAsync();
     await storeSession(client, session);
     if (!isSignedIn(client.database)) return;
 

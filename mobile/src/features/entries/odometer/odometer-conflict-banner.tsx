@@ -15,13 +15,11 @@ import {
 import { useFormatter } from '../../../i18n/localization-provider';
 import { useEntryField, useEntryForm, useEntrySelector } from '../entry-form-context';
 import { useAdjacentReadings } from './use-adjacent-readings';
-import { useReadingFormatter } from './use-reading-formatter';
 
 /** After a refused save, names the conflicting reading and offers to lower a start reading. */
 export function OdometerConflictBanner({ chain }: { chain: OdometerChain }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const formatReading = useReadingFormatter();
+  const { formatDate, formatExactDistance } = useFormatter();
   const { errors } = useFormState({ control: useEntryForm().form.control, name: chain });
   const { field: loweredChains } = useEntryField('loweredChains');
   const vehicle = useEntrySelector(selectVehicle);
@@ -31,7 +29,7 @@ export function OdometerConflictBanner({ chain }: { chain: OdometerChain }): Rea
 
   const bounds = getOdometerBounds(vehicle, chain, adjacentReadings);
   const conflict = findOdometerConflict(readingKm, bounds);
-  const reading = formatReading(readingKm);
+  const reading = formatExactDistance(readingKm);
 
   if (conflict === 'belowStart' && loweredChains.value.includes(chain)) {
     return <Banner colorRole="accent" icon={Info} title={t('entries.startLowered', { reading })} />;
@@ -43,7 +41,9 @@ export function OdometerConflictBanner({ chain }: { chain: OdometerChain }): Rea
       <Banner
         colorRole="warning"
         icon={TriangleAlert}
-        title={t('entries.conflict.belowStart', { reading: formatReading(bounds.startKm ?? 0) })}
+        title={t('entries.conflict.belowStart', {
+          reading: formatExactDistance(bounds.startKm ?? 0),
+        })}
         action={{
           label: t('entries.lowerStart', { reading }),
           onPress: () => loweredChains.onChange([...loweredChains.value, chain]),
@@ -60,7 +60,7 @@ export function OdometerConflictBanner({ chain }: { chain: OdometerChain }): Rea
         icon={TriangleAlert}
         title={t(`entries.conflict.${conflict}`, {
           date: formatDate(conflictingReading.date, 'medium'),
-          reading: formatReading(conflictingReading.readingKm),
+          reading: formatExactDistance(conflictingReading.readingKm),
         })}
       />
     )

@@ -14,7 +14,6 @@ import { compareDistances } from '../../../domain/units';
 import { useFormatter } from '../../../i18n/localization-provider';
 import { useEntryForm, useEntrySelector } from '../entry-form-context';
 import { useAdjacentReadings } from './use-adjacent-readings';
-import { useReadingFormatter } from './use-reading-formatter';
 
 interface OdometerFieldProps {
   chain: OdometerChain;
@@ -24,8 +23,7 @@ interface OdometerFieldProps {
 
 export function OdometerField({ chain, nextField, autoFocus }: OdometerFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, distanceUnitLabel } = useFormatter();
-  const formatReading = useReadingFormatter();
+  const { formatDistance, distanceUnitLabel, formatExactDistance } = useFormatter();
   const { form } = useEntryForm();
   const vehicle = useEntrySelector(selectVehicle);
   const readingKm = useEntrySelector((input, context) => parseReading(chain, input, context));
@@ -38,7 +36,7 @@ export function OdometerField({ chain, nextField, autoFocus }: OdometerFieldProp
     if (lastKm === null) return t('common.optional');
     return readingKm !== null && compareDistances(readingKm, lastKm) > 0
       ? t('entries.sinceLastReading', { distance: formatDistance(readingKm - lastKm) })
-      : t('common.lastReading', { reading: formatReading(lastKm) });
+      : t('common.lastReading', { reading: formatExactDistance(lastKm) });
   }
 
   return (

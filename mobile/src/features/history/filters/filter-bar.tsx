@@ -2,9 +2,8 @@ import { ENTRY_KINDS } from '@tankwatt/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ENTRY_KIND_ICONS } from '../../../components/entries/entry-kind-icons';
+import { EntryKindTile } from '../../../components/entries/entry-kind-tile';
 import { ChipRow } from '../../../components/ui/chip-row';
-import { IconTile } from '../../../components/ui/icon-tile';
 import { createVehicleOption } from '../../../components/vehicles/vehicle-option';
 import type { HistoryFilterOptions } from '../../../data/history/filter-options-repository';
 import { DateRangeFilter } from './date-range-filter';
@@ -34,7 +33,7 @@ export function FilterBar({ options, state }: FilterBarProps): ReactElement {
         options={ENTRY_KINDS.map((value) => ({
           value,
           label: t(`entries.kind.${value}`),
-          leading: <IconTile icon={ENTRY_KIND_ICONS[value]} colorRole={value} />,
+          leading: <EntryKindTile kind={value} />,
         }))}
         value={kind}
         onChange={state.setKind}

@@ -25,7 +25,7 @@ const EMPTY_CELL = /^[-–—]?$/;
 /** Every control character but tab and line feed. PostgreSQL cannot store NUL. */
 const CONTROL_CHARACTERS = /[^\t\n -\uffff]/g;
 
-export function reportError(context: RowContext, reason: RowReason, cell?: string): null {
+export function addRowError(context: RowContext, reason: RowReason, cell?: string): null {
   context.errors.push(createRowError(context.rowNumber, reason, cell));
   return null;
 }
@@ -44,8 +44,8 @@ export function readNumber(
   if (isAccountingZero(cell)) return 0;
   const text = splitNumberText(cell);
   const value = text && parseNumberText(text, context.conventions.decimalMark);
-  if (value === null) return reportError(context, 'invalidNumber', cell);
-  return value < 0 || value > maximum ? reportError(context, 'numberOutOfRange', cell) : value;
+  if (value === null) return addRowError(context, 'invalidNumber', cell);
+  return value < 0 || value > maximum ? addRowError(context, 'numberOutOfRange', cell) : value;
 }
 
 /** Returns kilometres. A unit beside the number overrides the file's. */
@@ -55,25 +55,25 @@ export function readDistance(context: RowContext, cell?: string): number | null 
   const [unit = context.conventions.distanceUnit] = findDistanceUnits(splitNumberText(cell)?.affix);
   const distanceKm = toStoredDistance(distance, unit);
   return distanceKm > RECORD_LIMITS.odometerKm
-    ? reportError(context, 'numberOutOfRange', cell)
+    ? addRowError(context, 'numberOutOfRange', cell)
     : distanceKm;
 }
 
 export function readDateTime(context: RowContext, { date, time }: SourceRecord): string | null {
-  if (!date) return reportError(context, 'missingDate');
+  if (!date) return addRowError(context, 'missingDate');
   const cell = time ? `${date} ${time}` : date;
   const text = splitDateText(cell);
   const dateTime = text && parseDateTime(text, context.conventions.dateOrder);
-  if (dateTime === null) return reportError(context, 'invalidDate', cell);
+  if (dateTime === null) return addRowError(context, 'invalidDate', cell);
 
   const { today } = context.options;
   const isFuture = today !== undefined && getRecordedDate(dateTime) > today;
-  return isFuture ? reportError(context, 'futureDate', date) : dateTime;
+  return isFuture ? addRowError(context, 'futureDate', date) : dateTime;
 }
 
 export function readFlag(context: RowContext, cell = ''): boolean | null {
   if (EMPTY_CELL.test(cell)) return null;
-  return parseFlagText(cell) ?? reportError(context, 'invalidFlag', cell);
+  return parseFlagText(cell) ?? addRowError(context, 'invalidFlag', cell);
 }
 
 export function readText(
@@ -83,7 +83,7 @@ export function readText(
 ): string {
   const text = cell?.replace(CONTROL_CHARACTERS, '') ?? '';
   if (text.length <= maximumLength) return text;
-  reportError(context, 'textTooLong', text);
+  addRowError(context, 'textTooLong', text);
   return truncateText(text, maximumLength);
 }
 

@@ -4,6 +4,7 @@ import Big from 'big.js';
 import { resolveAmounts, type Amounts } from '../../../domain/entries/entry-amounts';
 import { LITRES_PER_UK_GALLON, toStoredQuantity } from '../../../domain/units';
 import {
+  addRowError,
   readCurrency,
   readDateTime,
   readDistance,
@@ -11,7 +12,6 @@ import {
   readName,
   readNumber,
   readText,
-  reportError,
   type RowContext,
 } from './cell-readers';
 import type { FileQuantityUnit, ImportedEntry } from './import-types';
@@ -52,16 +52,16 @@ function readFileAmounts(context: RowContext, record: SourceRecord): Amounts {
 function readStoredAmounts(context: RowContext, record: SourceRecord): StoredAmounts {
   const amounts = readFileAmounts(context, record);
   if (amounts.totalCost === null) {
-    reportError(context, amounts.quantity === null ? 'missingAmounts' : 'missingCost');
+    addRowError(context, amounts.quantity === null ? 'missingAmounts' : 'missingCost');
   }
   const totalCost = amounts.totalCost ?? 0;
   if (Math.max(totalCost, amounts.unitPrice ?? 0) > RECORD_LIMITS.amount) {
-    reportError(context, 'numberOutOfRange', record.totalCost || record.unitPrice);
+    addRowError(context, 'numberOutOfRange', record.totalCost || record.unitPrice);
   }
 
   const unit = readQuantityUnit(context, record);
   if (unit === null) {
-    if (amounts.quantity !== null) reportError(context, 'unsupportedUnit');
+    if (amounts.quantity !== null) addRowError(context, 'unsupportedUnit');
     return { kind: 'fuel', quantity: null, unitPrice: null, totalCost };
   }
 
@@ -72,7 +72,7 @@ function readStoredAmounts(context: RowContext, record: SourceRecord): StoredAmo
     quantity !== null &&
     (quantity < RECORD_LIMITS.minimumQuantity || quantity > getMaximumQuantity(kind))
   ) {
-    reportError(context, 'numberOutOfRange', record.quantity || String(amounts.quantity));
+    addRowError(context, 'numberOutOfRange', record.quantity || String(amounts.quantity));
   }
   const unitPrice = amounts.unitPrice === null ? null : amounts.unitPrice / unitSize;
   return { kind, quantity, unitPrice, totalCost };
@@ -92,6 +92,6 @@ export function convertEntry(context: RowContext, record: SourceRecord): Importe
     missedPrevious: readFlag(context, record.missedPrevious) ?? false,
     note: readText(context, record.note, RECORD_LIMITS.noteLength),
   };
-  if (entry.odometer === null && entry.evOdometer === null) reportError(context, 'missingOdometer');
+  if (entry.odometer === null && entry.evOdometer === null) addRowError(context, 'missingOdometer');
   return entry;
 }

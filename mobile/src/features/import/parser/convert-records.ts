@@ -4,19 +4,19 @@ import { visitItems, type ChunkedWork } from '../../../domain/chunked-work';
 import { getRecordedDate } from '../../../domain/dates';
 import { normalizeName } from '../values/free-text';
 import {
+  addRowError,
   readCurrency,
   readDateTime,
   readDistance,
   readName,
   readNumber,
   readText,
-  reportError,
   type RowContext,
 } from './cell-readers';
 import { convertEntry } from './convert-entry';
 import type { ImportedEntry, ImportedServiceRecord, ImportedVehicle } from './import-types';
 import { flagMissedFillUps, type Trip } from './missed-fill-ups';
-import { FILE_LIMITS, FileRefusal } from './refusal';
+import { FILE_LIMITS, RefusedFileError } from './refusal';
 import type { RowError } from './row-error';
 import type { SourceRecord } from './source-file';
 
@@ -44,12 +44,12 @@ function convertRecord(
   context: RowContext,
   record: SourceRecord,
 ): ImportedEntry | ImportedServiceRecord {
-  if (record.errorReason) reportError(context, record.errorReason);
+  if (record.errorReason) addRowError(context, record.errorReason);
   if (record.type === 'service') return convertServiceRecord(context, record);
 
   // As an entry, exhaust fluid would count towards fuel consumption.
   if (EXHAUST_FLUID_NAME.test(record.fuelType ?? '') && record.totalCost) {
-    reportError(context, 'notFuel', record.fuelType);
+    addRowError(context, 'notFuel', record.fuelType);
     return convertServiceRecord(context, { ...record, serviceTitle: record.fuelType });
   }
   return convertEntry(context, record);
@@ -77,7 +77,8 @@ export function* convertRecords(
     const nameKey = normalizeName(name);
     const vehicle = vehiclesByName.get(nameKey) ?? { name, entries: [], serviceRecords: [] };
     vehiclesByName.set(nameKey, vehicle);
-    if (vehiclesByName.size > FILE_LIMITS.vehicleCount) throw new FileRefusal('tooManyVehicles');
+    if (vehiclesByName.size > FILE_LIMITS.vehicleCount)
+      throw new RefusedFileError('tooManyVehicles');
 
     if ('kind' in converted) {
       vehicle.entries.push(converted);

@@ -2,7 +2,7 @@ import { parse } from 'papaparse';
 
 import { visitItems, type ChunkedWork } from '../../../domain/chunked-work';
 import { detectDelimiter } from './detect-delimiter';
-import { assertFileSize, FILE_LIMITS, FileRefusal } from './refusal';
+import { assertFileSize, FILE_LIMITS, RefusedFileError } from './refusal';
 
 export interface CsvRow {
   rowNumber: number;
@@ -24,7 +24,7 @@ function decodeText(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new FileRefusal('unsupportedEncoding');
+    throw new RefusedFileError('unsupportedEncoding');
   }
 }
 
@@ -60,7 +60,7 @@ function splitRows(fileText: string, delimiter: string): RowText[] {
     const endIndex = lineIndex + countRowLines(lines, lineIndex, delimiter);
     const text = lines.slice(lineIndex, endIndex).join('\n');
     if (!EMPTY_ROW.test(text)) rows.push({ rowNumber, text });
-    if (rows.length > FILE_LIMITS.rowCount + 1) throw new FileRefusal('tooManyRows');
+    if (rows.length > FILE_LIMITS.rowCount + 1) throw new RefusedFileError('tooManyRows');
     lineIndex = endIndex;
   }
   return rows;
@@ -87,7 +87,7 @@ function parseRow({ rowNumber, text }: RowText, delimiter: string): CsvRow {
   };
 }
 
-/** Throws `FileRefusal` when the file is over a limit or is not UTF-8. */
+/** Throws `RefusedFileError` when the file is over a limit or is not UTF-8. */
 export function* readCsvRows(bytes: Uint8Array): ChunkedWork<CsvRow[]> {
   assertFileSize(bytes.length);
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');

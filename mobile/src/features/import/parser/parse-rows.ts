@@ -4,7 +4,7 @@ import { addEvidence, createEvidence, resolveConventions, type Evidence } from '
 import { convertRecords, type NumberedRecord } from './convert-records';
 import type { CsvRow } from './csv-rows';
 import type { Ambiguity, ImportOptions, ParsedFile } from './import-types';
-import { FileRefusal } from './refusal';
+import { RefusedFileError } from './refusal';
 import { createRowError, type RowError } from './row-error';
 import type { SourceFile } from './source-file';
 import { fitsTable } from './tables';
@@ -17,7 +17,7 @@ interface SourceContent {
 
 function* readSource(source: SourceFile, options: ImportOptions): ChunkedWork<SourceContent> {
   const tableRows = source.tables.flatMap((table) => table.rows.map((row) => ({ table, row })));
-  if (tableRows.length === 0) throw new FileRefusal('noRecords');
+  if (tableRows.length === 0) throw new RefusedFileError('noRecords');
 
   const content: SourceContent = { records: [], evidence: createEvidence(), rowErrors: [] };
   yield* visitItems(tableRows, ({ table, row }) => {
@@ -35,14 +35,14 @@ function* readSource(source: SourceFile, options: ImportOptions): ChunkedWork<So
 
 /**
  * Takes two passes, because any row can settle how the dates and numbers of all others are read.
- * Throws `FileRefusal` when `rows` hold no table with data.
+ * Throws `RefusedFileError` when `rows` hold no table with data.
  */
 export function* parseRows(
   rows: readonly CsvRow[],
   options: ImportOptions,
 ): ChunkedWork<ParsedFile> {
   const source = recognizeFormat(rows, options.columns);
-  if (source === null) throw new FileRefusal('noRecords');
+  if (source === null) throw new RefusedFileError('noRecords');
 
   const content = yield* scaleWork(readSource(source, options), 0, 0.4);
   const { conventions, questions } = resolveConventions(source, content.evidence, options);

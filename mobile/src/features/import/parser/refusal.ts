@@ -4,7 +4,7 @@ export type RefusalReason =
   'fileTooLarge' | 'tooManyRows' | 'tooManyVehicles' | 'unsupportedEncoding' | 'noRecords';
 
 /** A defect of the whole file, which prevents any import. */
-export class FileRefusal extends Error {
+export class RefusedFileError extends Error {
   readonly reason: RefusalReason;
 
   constructor(reason: RefusalReason) {
@@ -14,5 +14,5 @@ export class FileRefusal extends Error {
 }
 
 export function assertFileSize(sizeBytes: number): void {
-  if (sizeBytes > FILE_LIMITS.megabytes * 1024 * 1024) throw new FileRefusal('fileTooLarge');
+  if (sizeBytes > FILE_LIMITS.megabytes * 1024 * 1024) throw new RefusedFileError('fileTooLarge');
 }

@@ -5,7 +5,7 @@ import { normalizeName } from '../values/free-text';
 import { createDuplicateMatcher } from './duplicates';
 
 /** Service records count only in a file without entries, since two vehicles can share a bill. */
-function holdsRecordsOf(
+function containsImportedRecord(
   stored: VehicleSnapshot,
   { entries, serviceRecords }: ImportedVehicle,
   currency: string,
@@ -37,8 +37,10 @@ export function findDefaultTarget(
     return normalizeName(vehicle.name) === normalizeName(imported.name);
   }
 
-  const holders = storedVehicles.filter((stored) => holdsRecordsOf(stored, imported, currency));
-  const target = holders.find(hasSameName) ?? holders[0] ?? storedVehicles.find(hasSameName);
+  const candidates = storedVehicles.filter((stored) =>
+    containsImportedRecord(stored, imported, currency),
+  );
+  const target = candidates.find(hasSameName) ?? candidates[0] ?? storedVehicles.find(hasSameName);
   if (target !== undefined) return target;
   return imported.name === '' ? findOnlyCompatibleVehicle(storedVehicles, imported) : null;
 }

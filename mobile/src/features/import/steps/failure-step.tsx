@@ -5,7 +5,7 @@ import { Button } from '../../../components/ui/button';
 import { EmptyState } from '../../../components/ui/empty-state';
 import { StackScreen } from '../../../components/ui/stack-screen';
 import { useServices } from '../../../platform/services';
-import { FILE_LIMITS, FileRefusal } from '../parser/refusal';
+import { FILE_LIMITS, RefusedFileError } from '../parser/refusal';
 
 interface FailureStepProps {
   error: Error;
@@ -18,11 +18,11 @@ export function FailureStep({ error, onBack, onPickFile }: FailureStepProps): Re
   const { crashReporter } = useServices();
 
   useEffect(() => {
-    if (!(error instanceof FileRefusal)) crashReporter.reportError(error);
+    if (!(error instanceof RefusedFileError)) crashReporter.reportError(error);
   }, [error, crashReporter]);
 
   const message =
-    error instanceof FileRefusal
+    error instanceof RefusedFileError
       ? t(`import.refusal.${error.reason}`, FILE_LIMITS)
       : t('import.refusal.unreadable');
 

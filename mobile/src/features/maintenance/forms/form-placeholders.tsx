@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui/button';
 import { EmptyState } from '../../../components/ui/empty-state';
-import { ErrorState } from '../../../components/ui/error-state';
 import { FormScreen } from '../../../components/ui/form-screen';
 import { MissingRecordState } from '../../../components/ui/missing-record-state';
 import { navigateBack } from '../../../components/ui/navigation';
-import { Skeleton } from '../../../components/ui/skeleton';
+import { UnloadedState } from '../../../components/ui/unloaded-state';
 import { AddFirstVehicleCard } from '../../../components/vehicles/add-first-vehicle-card';
 import { NoActiveVehicleCard } from '../../../components/vehicles/no-active-vehicle-card';
 
@@ -24,18 +23,13 @@ interface PlaceholderProps {
   title: string;
 }
 
-/** The loading or error state of a form whose `queries` have not all succeeded. */
 export function UnloadedFormScreen({
   title,
   queries,
 }: PlaceholderProps & { queries: readonly UseQueryResult[] }): ReactElement {
   return (
     <FormScreen title={title}>
-      {queries.some((query) => query.isError) ? (
-        <ErrorState onRetry={() => queries.forEach((query) => void query.refetch())} />
-      ) : (
-        <Skeleton blocks={FORM_SKELETON_BLOCKS} />
-      )}
+      <UnloadedState queries={queries} skeletonBlocks={FORM_SKELETON_BLOCKS} />
     </FormScreen>
   );
 }

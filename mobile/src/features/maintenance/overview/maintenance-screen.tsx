@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { Columns } from '../../../components/ui/columns';
 import { EmptyState } from '../../../components/ui/empty-state';
-import { ErrorState } from '../../../components/ui/error-state';
-import { Skeleton } from '../../../components/ui/skeleton';
 import { StackScreen } from '../../../components/ui/stack-screen';
+import { UnloadedState } from '../../../components/ui/unloaded-state';
 import { AddFirstVehicleCard } from '../../../components/vehicles/add-first-vehicle-card';
 import { VehicleSelector } from '../../../components/vehicles/vehicle-selector';
 import { getIsoMonth } from '../../../domain/dates';
@@ -25,20 +24,13 @@ export function MaintenanceScreen(): ReactElement {
   const today = useToday();
   const [vehicleId, setVehicleId] = useState<string | null>(null);
   const [selectedDate, setSelectedDate] = useState(today);
-  const { data, isError, refetch } = useMaintenanceData(vehicleId, getIsoMonth(selectedDate));
+  const { data, queries } = useMaintenanceData(vehicleId, getIsoMonth(selectedDate));
   const title = t('maintenance.title');
 
-  if (isError) {
-    return (
-      <StackScreen title={title}>
-        <ErrorState onRetry={refetch} />
-      </StackScreen>
-    );
-  }
   if (data === null) {
     return (
       <StackScreen title={title}>
-        <Skeleton blocks={SKELETON_BLOCKS} />
+        <UnloadedState queries={queries} skeletonBlocks={SKELETON_BLOCKS} />
       </StackScreen>
     );
   }

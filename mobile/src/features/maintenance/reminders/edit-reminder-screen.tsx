@@ -46,7 +46,7 @@ function ReminderEditor({ storedReminder, vehicles }: ReminderEditorProps): Reac
   const showToast = useShowToast();
   const markReminderDone = useMarkReminderDone();
   const { mutateAsync: updateReminder } = useUpdateReminderMutation();
-  const { closeAfter, isClosing } = useClosingAction();
+  const { writeAndClose, isClosing } = useClosingAction();
   // Read once, so that a sync or a closing action does not replace the form.
   const [reminder] = useState(storedReminder);
   const title = t('maintenance.reminder.editTitle');
@@ -76,7 +76,7 @@ function ReminderEditor({ storedReminder, vehicles }: ReminderEditorProps): Reac
         <Button
           variant="secondary"
           label={t('maintenance.reminder.markDone')}
-          onPress={() => closeAfter(() => markReminderDone(id))}
+          onPress={() => writeAndClose(() => markReminderDone(id))}
         />
       }
       isClosing={isClosing}
@@ -84,7 +84,7 @@ function ReminderEditor({ storedReminder, vehicles }: ReminderEditorProps): Reac
       <TextButton
         label={t('maintenance.reminder.cancel')}
         isDestructive
-        onPress={() => closeAfter(cancelReminder)}
+        onPress={() => writeAndClose(cancelReminder)}
       />
     </ReminderForm>
   );

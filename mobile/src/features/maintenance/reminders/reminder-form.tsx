@@ -4,6 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardChangesGuard } from '../../../components/forms/discard-changes-guard';
+import { useDistanceInputFormatter } from '../../../components/forms/use-distance-input-formatter';
 import { useFormSubmit } from '../../../components/forms/use-form-submit';
 import { useNumberInputFormatter } from '../../../components/forms/use-number-input-formatter';
 import { Button } from '../../../components/ui/button';
@@ -23,7 +24,6 @@ import { DateAndOdometerColumns } from '../forms/date-and-odometer-columns';
 import { DateField } from '../forms/date-field';
 import { OdometerField } from '../forms/odometer-field';
 import { TitleField } from '../forms/title-field';
-import { useDistanceInputFormatter } from '../forms/use-distance-input-formatter';
 import { NotificationsOffBanner } from '../notifications-off-banner';
 import { IntervalRow } from './interval-row';
 import { NotificationSummary } from './notification-summary';

@@ -39,7 +39,7 @@ function ServiceEditor({ storedRecord, vehicles }: ServiceEditorProps): ReactEle
   const showToast = useShowToast();
   const updateMutation = useUpdateServiceRecordMutation();
   const { mutateAsync: setDeleted } = useSetServiceRecordDeletedMutation();
-  const { closeAfter, isClosing } = useClosingAction();
+  const { writeAndClose, isClosing } = useClosingAction();
   // Read once, so that a sync or a deletion does not replace the form.
   const [record] = useState(storedRecord);
   const title = t('maintenance.service.editTitle');
@@ -70,7 +70,7 @@ function ServiceEditor({ storedRecord, vehicles }: ServiceEditorProps): ReactEle
       <TextButton
         label={t('maintenance.service.delete')}
         isDestructive
-        onPress={() => closeAfter(deleteRecord)}
+        onPress={() => writeAndClose(deleteRecord)}
       />
     </ServiceForm>
   );

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '../../../components/forms/discard-changes-guard';
 import { FormNumberField } from '../../../components/forms/form-number-field';
 import { FormTextField } from '../../../components/forms/form-text-field';
+import { useDistanceInputFormatter } from '../../../components/forms/use-distance-input-formatter';
 import { useFormSubmit } from '../../../components/forms/use-form-submit';
 import { useNumberInputFormatter } from '../../../components/forms/use-number-input-formatter';
 import { Button } from '../../../components/ui/button';
@@ -25,7 +26,6 @@ import { DateAndOdometerColumns } from '../forms/date-and-odometer-columns';
 import { DateField } from '../forms/date-field';
 import { OdometerField } from '../forms/odometer-field';
 import { TitleField } from '../forms/title-field';
-import { useDistanceInputFormatter } from '../forms/use-distance-input-formatter';
 import { LinkedReminderRow } from './linked-reminder-row';
 import { createServiceFormSchema, type ServiceFormValues } from './service-form-schema';
 

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui/button';
 import { EmptyState } from '../../../components/ui/empty-state';
-import { ErrorState } from '../../../components/ui/error-state';
-import { Skeleton } from '../../../components/ui/skeleton';
 import { StackScreen } from '../../../components/ui/stack-screen';
+import { UnloadedState } from '../../../components/ui/unloaded-state';
 import { useLoadNextPage } from '../../../components/ui/use-load-next-page';
 import { VehicleSelector } from '../../../components/vehicles/vehicle-selector';
 import {
@@ -27,20 +26,15 @@ export function ServiceHistoryScreen(): ReactElement {
   const historyQuery = useServiceHistoryQuery(vehicleId);
   const totalsQuery = useServiceTotalsQuery(vehicleId);
   const loadNextPage = useLoadNextPage(historyQuery);
-  const queries = [vehiclesQuery, historyQuery, totalsQuery];
   const title = t('maintenance.service.historyTitle');
 
-  if (queries.some((query) => query.isError)) {
+  if (!vehiclesQuery.isSuccess || !historyQuery.isSuccess || !totalsQuery.isSuccess) {
     return (
       <StackScreen title={title}>
-        <ErrorState onRetry={() => queries.forEach((query) => void query.refetch())} />
-      </StackScreen>
-    );
-  }
-  if (!vehiclesQuery.data || !historyQuery.data || !totalsQuery.data) {
-    return (
-      <StackScreen title={title}>
-        <Skeleton blocks={SKELETON_BLOCKS} />
+        <UnloadedState
+          queries={[vehiclesQuery, historyQuery, totalsQuery]}
+          skeletonBlocks={SKELETON_BLOCKS}
+        />
       </StackScreen>
     );
   }

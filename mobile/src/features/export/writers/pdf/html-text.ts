@@ -5,8 +5,6 @@ const HTML_ENTITIES: Record<string, string> = {
   '"': '&quot;',
 };
 
-export const MISSING_VALUE = '—';
-
 export function escapeHtml(text: string): string {
   return text.replace(/[&<>"]/g, (character) => HTML_ENTITIES[character] ?? character);
 }

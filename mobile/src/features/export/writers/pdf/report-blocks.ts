@@ -1,10 +1,10 @@
 import type { Report } from '../../../../data/reports/reports-repository';
+import { MISSING_VALUE } from '../../../../i18n/formatter/unit-formatter';
 import { ILLUSTRATION_COLORS } from '../../../../theme/illustration-colors';
 import { LOGO_PATHS } from '../../../../theme/logo-paths';
 import type { ReportContext } from '../report-context';
 import { listSubtotals } from '../subtotals';
-import { escapeHtml, MISSING_VALUE, renderUserText } from './html-text';
-import { formatExactDistance } from './measurement-text';
+import { escapeHtml, renderUserText } from './html-text';
 import { estimateLineCount, type Block } from './pagination';
 import { FONT_SIZES, HEIGHTS } from './stylesheet';
 
@@ -28,9 +28,9 @@ export function buildOpeningBlock(report: Report, context: ReportContext): Block
   const headingHeight = HEIGHTS.heading + titleLineCount * HEIGHTS.titleLine;
   const createdOn = t('report.createdOn', { date: formatter.formatDate(today, 'long') });
   const figures = [
-    renderFigure(t('report.openingOdometer'), formatExactDistance(openingOdometerKm, context)),
-    renderFigure(t('report.closingOdometer'), formatExactDistance(closingOdometerKm, context)),
-    renderFigure(t('common.distance'), formatExactDistance(distanceKm, context)),
+    renderFigure(t('report.openingOdometer'), formatter.formatExactDistance(openingOdometerKm)),
+    renderFigure(t('report.closingOdometer'), formatter.formatExactDistance(closingOdometerKm)),
+    renderFigure(t('common.distance'), formatter.formatExactDistance(distanceKm)),
     renderFigure(
       t('common.costPer100', { unit: formatter.distanceUnitLabel }),
       formatter.formatCostPer100(costPer100Km),

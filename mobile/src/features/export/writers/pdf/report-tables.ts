@@ -1,11 +1,31 @@
-import type { Report, ReportEntry } from '../../../../data/reports/reports-repository';
+import type {
+  FuelTypeTotal,
+  Report,
+  ReportEntry,
+} from '../../../../data/reports/reports-repository';
 import type { ProgressListener } from '../../../../domain/chunked-work';
 import { getRecordedDate } from '../../../../domain/dates';
+import { getQuantityUnit, toDisplayQuantity } from '../../../../domain/units';
 import { getColumnLabels } from '../column-labels';
 import type { ReportContext } from '../report-context';
-import { formatExactDistance, formatExactQuantity } from './measurement-text';
 import type { Section } from './pagination';
 import { buildTableSection, type TableColumn } from './table-section';
+
+/** Has the decimals of a receipt: three for gallons, otherwise two. */
+function formatExactQuantity(
+  { quantity, kind }: ReportEntry | FuelTypeTotal,
+  { formatter, settings }: ReportContext,
+): string | null {
+  if (quantity === null) return null;
+  const unit = getQuantityUnit(kind, settings.volumeUnit);
+  const decimalCount = unit === 'galUS' ? 3 : 2;
+  const number = formatter.formatNumber(
+    toDisplayQuantity(quantity, unit),
+    decimalCount,
+    decimalCount,
+  );
+  return `${number} ${formatter.getQuantityUnitLabel(kind)}`;
+}
 
 export function buildEntryTable(
   report: Report,
@@ -18,7 +38,8 @@ export function buildEntryTable(
     header: labels[field],
     type: 'number',
     width: 66,
-    getText: (entry) => formatExactDistance(entry[field], context),
+    getText: (entry) =>
+      entry[field] === null ? null : formatter.formatExactDistance(entry[field]),
   }));
   const columns: TableColumn<ReportEntry>[] = [
     {
@@ -108,7 +129,8 @@ export function buildServiceTable(report: Report, context: ReportContext): Promi
         header: labels.odometer,
         type: 'number',
         width: 66,
-        getText: (record) => formatExactDistance(record.odometer, context),
+        getText: ({ odometer }) =>
+          odometer === null ? null : formatter.formatExactDistance(odometer),
       },
       {
         header: labels.totalCost,

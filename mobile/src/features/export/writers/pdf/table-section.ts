@@ -1,5 +1,6 @@
 import { mapInChunks, type ProgressListener } from '../../../../domain/chunked-work';
-import { escapeHtml, MISSING_VALUE, renderUserText } from './html-text';
+import { MISSING_VALUE } from '../../../../i18n/formatter/unit-formatter';
+import { escapeHtml, renderUserText } from './html-text';
 import { estimateLineCount, type Block, type Section } from './pagination';
 import { FONT_SIZES, HEIGHTS } from './stylesheet';
 

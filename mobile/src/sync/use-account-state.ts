@@ -1,6 +1,6 @@
 import { useSyncOverviewQuery } from '../data/sync/sync-hooks';
 
-export interface AccountSummary {
+export interface AccountState {
   /** Null when signed out. */
   email: string | null;
   /** Pending and rejected changes. It is 0 for data that has never belonged to an account. */
@@ -9,7 +9,7 @@ export interface AccountSummary {
   hasCloudCopy: boolean;
 }
 
-export function useAccountSummary(): AccountSummary {
+export function useAccountState(): AccountState {
   const overview = useSyncOverviewQuery().data;
   if (overview === undefined) return { email: null, unsyncedChangeCount: 0, hasCloudCopy: false };
   return {

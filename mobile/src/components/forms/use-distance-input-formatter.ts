@@ -1,7 +1,7 @@
-import { useNumberInputFormatter } from '../../../components/forms/use-number-input-formatter';
-import { useSettings } from '../../../data/settings/settings-hooks';
-import { DISTANCE_INPUT } from '../../../domain/number-input';
-import { toDisplayDistance } from '../../../domain/units';
+import { useSettings } from '../../data/settings/settings-hooks';
+import { DISTANCE_INPUT } from '../../domain/number-input';
+import { toDisplayDistance } from '../../domain/units';
+import { useNumberInputFormatter } from './use-number-input-formatter';
 
 /** Returns a function that gives the text of a distance field for a stored distance. */
 export function useDistanceInputFormatter(): (distanceKm: number | null) => string {
