@@ -36,7 +36,9 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const variant = useIsCompactScreen() ? SMALLER_TITLE_VARIANTS[titleVariant] : titleVariant;
+  const needsRoom = titleVariant === 'headline' || Boolean(actions);
+  const variant =
+    useIsCompactScreen() && needsRoom ? SMALLER_TITLE_VARIANTS[titleVariant] : titleVariant;
   const isLargeText = useIsLargeText();
   const isTitleBesideActions = Boolean(actions) && !isLargeText;
   return (
