@@ -41,6 +41,10 @@ describe('in an account that is newer than the table statistics', () => {
     expect(await countRowsRead(({ findRecords }) => findRecords(vehicles.slice(0, 2)))).toBe(2);
   });
 
+  it('findRecords does not scan the table for a full page', async () => {
+    expect(await countRowsRead(({ findRecords }) => findRecords(vehicles))).toBe(1000);
+  });
+
   it('listRecordsAfter reads only the rows after the sequence', async () => {
     expect(await countRowsRead(({ listRecordsAfter }) => listRecordsAfter(997, 1001))).toBe(3);
   });

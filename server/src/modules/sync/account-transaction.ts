@@ -75,10 +75,11 @@ export async function lockAccount(
     async findRecords(changes) {
       if (changes.length === 0) return [];
       const keys = changes.map(({ type, record }) => getRowKey(accountId, type, record.id));
+      // The subquery hides the key count. For a full page the planner would scan the whole table.
       const rows = await transaction
         .select(storedRecordColumns)
         .from(records)
-        .where(sql`${records.key} = any(${sql.param(keys)})`);
+        .where(sql`${records.key} = any(array(select unnest(${sql.param(keys)}::text[])))`);
       return rows as StoredRecord[];
     },
 
