@@ -1,8 +1,8 @@
 import { RECORD_TYPES, type Change, type RecordType, type Rejection } from '@tankwatt/contract';
-import { count, sql, type SQL } from 'drizzle-orm';
+import { and, count, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../../platform/database';
-import { getRecordColumns, RECORD_TABLES } from '../records/record-tables';
+import { getRecordColumns, hasIdIn, RECORD_TABLES } from '../records/record-tables';
 import { groupRecordsByType, type AnyRecord } from './change-groups';
 import { isDirty, isPending, isRejected } from './sync-conditions';
 
@@ -13,15 +13,21 @@ export interface ChangeCounts {
 
 export type RejectedChange = Change & { rejection: Pick<Rejection, 'code' | 'message'> };
 
-export function listPendingChanges(database: Database, limit: number): Change[] {
+/** Omits the rows of `sentChanges`, which stay pending until their response is stored. */
+export function listPendingChanges(
+  database: Database,
+  limit: number,
+  sentChanges: readonly Change[] = [],
+): Change[] {
   const changes: Change[] = [];
   for (const type of RECORD_TYPES) {
     if (changes.length === limit) break;
     const table = RECORD_TABLES[type];
+    const sentIds = sentChanges.filter((sent) => sent.type === type).map(({ record }) => record.id);
     const records = database
       .select(getRecordColumns(type))
       .from(table)
-      .where(isPending(table))
+      .where(and(isPending(table), not(hasIdIn(table, sentIds))))
       .limit(limit - changes.length)
       .all();
     changes.push(...records.map((record) => ({ type, record }) as Change));
@@ -65,7 +71,6 @@ export function storePushResults(
   rejections: readonly Rejection[],
 ): void {
   for (const [type, records] of groupRecordsByType(pushedChanges)) {
-    const table = RECORD_TABLES[type];
     const rejectionsById = new Map(
       rejections
         .filter((rejection) => rejection.type === type)
@@ -73,23 +78,28 @@ export function storePushResults(
     );
 
     const acceptedRecords = records.filter((record) => !rejectionsById.has(record.id));
-    database.update(table).set({ dirty: false }).where(isVersionIn(type, acceptedRecords)).run();
+    updateUneditedRows(database, type, acceptedRecords, { dirty: false });
 
     for (const record of records) {
       const rejection = rejectionsById.get(record.id);
-      if (rejection === undefined) continue;
-      database
-        .update(table)
-        .set({ rejection })
-        .where(isVersionIn(type, [record]))
-        .run();
+      if (rejection !== undefined) updateUneditedRows(database, type, [record], { rejection });
     }
   }
 }
 
 /** Every write increases `updatedAt`, so an equal value identifies the same version of a row. */
-function isVersionIn(type: RecordType, records: readonly AnyRecord[]): SQL {
+function updateUneditedRows(
+  database: Database,
+  type: RecordType,
+  records: readonly AnyRecord[],
+  changes: { dirty: false } | Pick<RejectedChange, 'rejection'>,
+): void {
   const table = RECORD_TABLES[type];
-  const versions = JSON.stringify(records.map((record) => [record.id, record.updatedAt]));
-  return sql`(${table.id}, ${table.updatedAt}) in (select value ->> 0, value ->> 1 from json_each(${versions}))`;
+  const updatedAtById = Object.fromEntries(records.map(({ id, updatedAt }) => [id, updatedAt]));
+  database
+    .update(table)
+    .set(changes)
+    .from(sql`json_each(${JSON.stringify(updatedAtById)}) as pushed`)
+    .where(sql`${table.id} = pushed.key and ${table.updatedAt} = pushed.value`)
+    .run();
 }

@@ -12,7 +12,7 @@ import { storePushResults } from '../../data/sync/push-repository';
 import { getSyncState, updateSyncState } from '../../data/sync/sync-state-repository';
 import type { Database } from '../../platform/database';
 
-interface SyncPage {
+export interface SyncPage {
   pushedChanges: readonly Change[];
   response: SyncResponse;
   receivedAt: Date;

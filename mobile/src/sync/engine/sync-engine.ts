@@ -1,11 +1,10 @@
-import { SYNC_LIMITS } from '@tankwatt/contract';
-
-import { countChanges, listPendingChanges } from '../../data/sync/push-repository';
-import { getSyncState, updateSyncState } from '../../data/sync/sync-state-repository';
+import { countChanges } from '../../data/sync/push-repository';
+import { updateSyncState } from '../../data/sync/sync-state-repository';
 import { isUnauthenticatedError } from '../api/api-error';
 import { endSession, loadSessionToken } from '../session/session-store';
 import type { SyncDependencies } from '../sync-dependencies';
-import { storeSyncPage } from './store-sync-page';
+import { exchangePages } from './exchange-pages';
+import { storeSyncPage, type SyncPage } from './store-sync-page';
 
 /** The counts of the current run, or of the last one when none is active. */
 export interface SyncProgress {
@@ -32,7 +31,7 @@ export interface SyncEngine {
 const INITIAL_PROGRESS: SyncProgress = { initialPendingCount: 0, pushedCount: 0, pulledCount: 0 };
 
 export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
-  const { database, clock, apiClient } = dependencies;
+  const { database, clock } = dependencies;
   const progressListeners = new Set<() => void>();
   let progress = INITIAL_PROGRESS;
   let activeRun: { promise: Promise<void>; controller: AbortController } | null = null;
@@ -42,21 +41,10 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     progressListeners.forEach((listener) => listener());
   }
 
-  async function exchangePages(token: string, signal: AbortSignal): Promise<void> {
-    let changes = listPendingChanges(database, SYNC_LIMITS.pageSize);
-    let hasMore = true;
-    while (hasMore || changes.length > 0) {
-      const { cursor } = getSyncState(database);
-      const response = await apiClient.syncPage(token, { cursor, changes });
-      if (signal.aborted) return;
-
-      const page = { pushedChanges: changes, response, receivedAt: clock.now() };
-      const pulledCount = progress.pulledCount + storeSyncPage(database, page);
-      setProgress({ ...progress, pushedCount: progress.pushedCount + changes.length, pulledCount });
-      changes = listPendingChanges(database, SYNC_LIMITS.pageSize);
-      hasMore = response.hasMore;
-    }
-    updateSyncState(database, { lastSyncAt: clock.now().toISOString() });
+  function storePage(page: SyncPage): void {
+    const pulledCount = progress.pulledCount + storeSyncPage(database, page);
+    const pushedCount = progress.pushedCount + page.pushedChanges.length;
+    setProgress({ ...progress, pushedCount, pulledCount });
   }
 
   async function executeRun(signal: AbortSignal): Promise<void> {
@@ -67,7 +55,12 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
         ...INITIAL_PROGRESS,
         initialPendingCount: countChanges(database).pendingCount,
       });
-      await exchangePages(token, signal);
+      // An edit during the last request, or a reset in its response, leaves rows pending.
+      do {
+        await exchangePages(dependencies, { token, signal, storePage });
+        if (signal.aborted) return;
+      } while (countChanges(database).pendingCount > 0);
+      updateSyncState(database, { lastSyncAt: clock.now().toISOString() });
     } catch (error) {
       if (signal.aborted) return;
       if (isUnauthenticatedError(error)) await endSession(dependencies, 'expired');
