@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp, type RenderAppOptions } from '../render-app';
 
@@ -9,13 +9,16 @@ export async function openImportFile(
 ) {
   const app = await renderApp({ route: '/import', ...options });
 
-  /** Waits until the control is enabled, which it is not while the preview refreshes. */
+  /**
+   * Waits until the control is enabled, which it is not while the preview refreshes. `userEvent`
+   * would let a chunk of the import report its progress between two `act` scopes.
+   */
   async function pressControl(name: string | RegExp, role = 'button') {
-    const control = await screen.findByRole(role, { name, disabled: false });
-    await act(async () => fireEvent.press(control));
+    fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
   }
 
   app.fileAccess.setPickedFile({ name: 'log.csv', content, sizeBytes });
-  await pressControl('Choose a CSV file');
+  fireEvent.press(screen.getByRole('button', { name: 'Choose a CSV file' }));
+  await waitFor(() => expect(screen.queryByText('Choose a CSV file')).not.toBeOnTheScreen());
   return { ...app, pressControl };
 }

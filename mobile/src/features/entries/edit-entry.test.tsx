@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildEntry, buildFuelType } from '../../../test/builders';
 import { listStoredEntries, submitEntryForm } from '../../../test/entry-screens';
 import { renderApp } from '../../../test/render-app';
-import { fillFields } from '../../../test/user-actions';
+import { fillFields, pressButton } from '../../../test/user-actions';
 
 const ENTRY = buildEntry();
 const route = `/entries/${ENTRY.id}`;
@@ -41,16 +41,28 @@ it('keeps a deleted fuel type selected', async () => {
   expect(screen.getByRole('radio', { name: 'Fuel type, Premium' })).toBeChecked();
 });
 
-it('deletes a changed entry without a question and restores it with Undo', async () => {
-  const { user } = await renderApp({ route: '/history', entries: [ENTRY] });
-  await user.press(await screen.findByLabelText(/^95, €50.00/));
-  await fillFields({ Total: '60' });
+describe('Delete entry on a changed form', () => {
+  async function changeAndDeleteEntry() {
+    const { user } = await renderApp({ route: '/history', entries: [ENTRY] });
+    await user.press(await screen.findByLabelText(/^95, €50.00/));
+    await fillFields({ Total: '60' });
+    await pressButton('Delete entry');
+  }
 
-  await user.press(screen.getByRole('button', { name: 'Delete entry' }));
-  expect(await screen.findByText('No records yet')).toBeOnTheScreen();
-  await user.press(screen.getByRole('button', { name: 'Undo' }));
+  it('deletes the entry without a question', async () => {
+    await changeAndDeleteEntry();
 
-  expect(await screen.findByLabelText(/^95, €50.00/)).toBeOnTheScreen();
+    expect(await screen.findByText('No records yet')).toBeOnTheScreen();
+  });
+
+  it('restores the saved entry on Undo', async () => {
+    await changeAndDeleteEntry();
+    await screen.findByText('No records yet');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByLabelText(/^95, €50.00/)).toBeOnTheScreen();
+  });
 });
 
 it('says that an unknown entry was not found', async () => {

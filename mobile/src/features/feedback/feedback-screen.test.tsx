@@ -143,12 +143,18 @@ describe('the message list', () => {
     expect(await screen.findByRole('button', { name: /^Sent/ })).toBeOnTheScreen();
   });
 
-  it('deletes an unsent message, with undo', async () => {
+  it('deletes an unsent message', async () => {
     const { database } = await renderFeedback({ items: [FAILED_ITEM] });
     await pressButton(/Please add LPG/);
     await pressButton('Delete');
     await screen.findByText('Message deleted');
     expect(listFeedbackItems(database)).toEqual([]);
+  });
+
+  it('restores a deleted message on Undo', async () => {
+    await renderFeedback({ items: [FAILED_ITEM] });
+    await pressButton(/Please add LPG/);
+    await pressButton('Delete');
 
     await pressButton('Undo');
 
