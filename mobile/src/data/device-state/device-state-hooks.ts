@@ -1,16 +1,12 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useLocalMutation } from '../local-mutation';
-import { useLocalQuery, useLocalValue } from '../local-query';
+import { useLocalValue } from '../local-query';
 import { getDeviceState, updateDeviceState, type DeviceState } from './device-state-repository';
 import { eraseDatabase } from './erase-database';
 
-export function useDeviceStateQuery(): UseQueryResult<DeviceState> {
-  return useLocalQuery(['deviceState'], getDeviceState);
-}
-
-export function useIsOnboarded(): boolean {
-  return useLocalValue(['deviceState'], getDeviceState).isOnboarded;
+export function useDeviceState(): DeviceState {
+  return useLocalValue(['deviceState'], getDeviceState);
 }
 
 export function useUpdateDeviceStateMutation(): UseMutationResult<

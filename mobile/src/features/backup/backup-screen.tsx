@@ -6,12 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/ui/banner';
 import { Button } from '../../components/ui/button';
-import { ErrorState } from '../../components/ui/error-state';
 import { ProgressBar } from '../../components/ui/progress-bar';
-import { Skeleton } from '../../components/ui/skeleton';
 import { StackScreen } from '../../components/ui/stack-screen';
 import { usePickBackupMutation, useShareBackupMutation } from '../../data/backup/backup-hooks';
-import { useDeviceStateQuery } from '../../data/device-state/device-state-hooks';
+import { useDeviceState } from '../../data/device-state/device-state-hooks';
 import { BackupOverview } from './backup-overview';
 import { InvalidFileBanner } from './invalid-file-banner';
 import { RestorePreviewScreen } from './restore-preview-screen';
@@ -19,7 +17,7 @@ import { RestorePreviewScreen } from './restore-preview-screen';
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
   const [progress, setProgress] = useState(0);
-  const deviceStateQuery = useDeviceStateQuery();
+  const deviceState = useDeviceState();
   const shareMutation = useShareBackupMutation(setProgress);
   const pickMutation = usePickBackupMutation(setProgress);
 
@@ -37,16 +35,8 @@ export function BackupScreen(): ReactElement {
 
   if (pickMutation.data)
     return <RestorePreviewScreen {...pickMutation.data} onClose={pickMutation.reset} />;
-  if (!deviceStateQuery.isSuccess) {
-    return (
-      <StackScreen title={t('backup.title')}>
-        {deviceStateQuery.isPending && <Skeleton blocks={[{ height: 56 }, { height: 300 }]} />}
-        {deviceStateQuery.isError && <ErrorState onRetry={deviceStateQuery.refetch} />}
-      </StackScreen>
-    );
-  }
 
-  const { isOnboarded } = deviceStateQuery.data;
+  const { isOnboarded } = deviceState;
   const progressLabel = shareMutation.isPending ? t('backup.creating') : t('backup.checking');
   const footer = (
     <>
@@ -84,7 +74,7 @@ export function BackupScreen(): ReactElement {
         />
       )}
       {pickMutation.isError && <InvalidFileBanner error={pickMutation.error} />}
-      <BackupOverview deviceState={deviceStateQuery.data} />
+      <BackupOverview deviceState={deviceState} />
     </StackScreen>
   );
 }

@@ -16,14 +16,14 @@ import { RowGroup } from '../../components/ui/row-group';
 import { Section } from '../../components/ui/section';
 import { TabScreen } from '../../components/ui/tab-screen';
 import { Text } from '../../components/ui/text';
-import { useDeviceStateQuery } from '../../data/device-state/device-state-hooks';
+import { useDeviceState } from '../../data/device-state/device-state-hooks';
 import { useDueReminderCountQuery } from '../../data/reminders/reminders-hooks';
 import { useVehicleSelectionQuery } from '../../data/vehicles/vehicles-hooks';
 import { toIsoDate } from '../../domain/dates';
 import { useFormatter } from '../../i18n/localization-provider';
 import { DestinationRow } from './destination-row';
 
-/** Every destination stays reachable while the counts and dates load, or if they fail to. */
+/** Every destination stays reachable while the counts load, or if they fail to. */
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   return (
@@ -76,7 +76,7 @@ function GarageSection(): ReactElement {
 function DataSection(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const lastBackupAt = useDeviceStateQuery().data?.lastBackupAt;
+  const { lastBackupAt } = useDeviceState();
   const lastBackupText = lastBackupAt
     ? t('more.lastBackup', { date: formatDate(toIsoDate(new Date(lastBackupAt)), 'medium') })
     : undefined;

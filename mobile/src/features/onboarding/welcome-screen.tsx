@@ -17,7 +17,7 @@ import { ScreenFooter } from '../../components/ui/screen-footer';
 import { ScreenFrame } from '../../components/ui/screen-frame';
 import { SegmentedControl } from '../../components/ui/segmented-control';
 import { Text } from '../../components/ui/text';
-import { useIsOnboarded } from '../../data/device-state/device-state-hooks';
+import { useDeviceState } from '../../data/device-state/device-state-hooks';
 import { useSettings } from '../../data/settings/settings-hooks';
 import { completeUnitChanges } from '../../domain/unit-settings';
 import { SPACING } from '../../theme/metrics';
@@ -29,7 +29,7 @@ const ILLUSTRATED_SCREEN_HEIGHT = 720;
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { distanceUnit } = useSettings();
-  const isOnboarded = useIsOnboarded();
+  const { isOnboarded } = useDeviceState();
   const isTallScreen = useWindowDimensions().height >= ILLUSTRATED_SCREEN_HEIGHT;
   useLayoutDirectionReload();
 

@@ -6,7 +6,7 @@ import { Banner } from '../../components/ui/banner';
 import { navigateBack } from '../../components/ui/navigation';
 import { useShowToast } from '../../components/ui/toast-provider';
 import { useShowSaveError } from '../../components/ui/use-show-save-error';
-import { useIsOnboarded } from '../../data/device-state/device-state-hooks';
+import { useDeviceState } from '../../data/device-state/device-state-hooks';
 import { useSettings, useUpdateSettingsMutation } from '../../data/settings/settings-hooks';
 import { CURRENCY_CODES } from '../../domain/currency-codes';
 import { getCurrencyName } from '../../i18n/currency-name';
@@ -17,7 +17,7 @@ export function CurrencyScreen(): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormatter();
   const { currency: currentCurrency, language } = useSettings();
-  const isOnboarded = useIsOnboarded();
+  const { isOnboarded } = useDeviceState();
   const { mutateAsync: updateSettings } = useUpdateSettingsMutation();
   const showToast = useShowToast();
   const showSaveError = useShowSaveError();

@@ -6,11 +6,11 @@ import { AdBanner } from '../../components/ads/ad-banner';
 import { TabBar } from '../../components/navigation/tab-bar';
 import { useLayoutDirectionReload } from '../../components/navigation/use-layout-direction-reload';
 import { ToastAnchor } from '../../components/ui/toast-anchor';
-import { useIsOnboarded } from '../../data/device-state/device-state-hooks';
+import { useDeviceState } from '../../data/device-state/device-state-hooks';
 import { useTheme } from '../../theme/theme-provider';
 
 export function TabsLayout(): ReactElement {
-  const isOnboarded = useIsOnboarded();
+  const { isOnboarded } = useDeviceState();
   useLayoutDirectionReload();
 
   if (!isOnboarded) return <Redirect href="/onboarding" />;
