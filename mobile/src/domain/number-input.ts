@@ -1,4 +1,5 @@
 import { toLatinDigits } from './digits';
+import { memoizeByOptions } from './memoize-by-options';
 import { getCurrencyDecimals, roundHalfUp, UNIT_PRICE_DECIMALS } from './money';
 
 export interface NumberInputFormat {
@@ -73,6 +74,11 @@ export function parseNumberInput(text: string, format: NumberInputFormat): numbe
   return Number.isFinite(value) ? roundHalfUp(value, format.maximumDecimals) : null;
 }
 
+const getNumberFormat = memoizeByOptions(
+  ({ locale, ...options }: Intl.NumberFormatOptions & { locale: string }) =>
+    new Intl.NumberFormat(locale, options),
+);
+
 /** Returns localized text that `parseNumberInput` reads as the same value, or '' for null. */
 export function formatNumberInput(
   value: number | null,
@@ -84,12 +90,13 @@ export function formatNumberInput(
   // JPY 171.125 would be read as 171,125, so it is written as 171.1250.
   const needsPadding = !format.allowsThreeDecimals && /\.\d{3}$/.test(String(roundedValue));
 
-  return roundedValue.toLocaleString(locale, {
+  return getNumberFormat({
+    locale,
     minimumFractionDigits: needsPadding ? format.maximumDecimals : format.minimumDecimals,
     maximumFractionDigits: format.maximumDecimals,
     // With three decimals allowed, 1,650 would be read as 1.65.
     useGrouping: !format.allowsThreeDecimals,
-  });
+  }).format(roundedValue);
 }
 
 /** Returns `text` as it was read, or unchanged if it is not a number. */

@@ -8,7 +8,7 @@ import {
   type IsoDate,
   type IsoMonth,
 } from '../../domain/dates';
-import { memoizeByOptions } from './memoize-by-options';
+import { memoizeByOptions } from '../../domain/memoize-by-options';
 
 const DATE_STYLES = {
   /** 22 Mar */

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { getCurrencyDecimals, roundHalfUp } from '../../domain/money';
-import { memoizeByOptions } from './memoize-by-options';
+import { memoizeByOptions } from '../../domain/memoize-by-options';
 
 export interface NumberFormatter {
   /** Both decimal counts default to 0. */
