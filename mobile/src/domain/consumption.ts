@@ -76,7 +76,7 @@ function groupByInterval<VehicleEntry extends ConsumptionEntry>(
     const distance: IntervalDistance | null =
       previousFullEntry && measureInterval(previousFullEntry, entry, vehicleKind);
     if (distance !== null) {
-      openGroup = { ...distance, endEntry: entry, entries: pendingEntries };
+      openGroup = { endEntry: entry, entries: pendingEntries, ...distance };
       groups.push(openGroup);
     } else if (openGroup !== null && isTopUp(openGroup.endEntry, entry)) {
       openGroup.entries.push(...pendingEntries);

@@ -51,9 +51,9 @@ export function calculatePeriodFigures(
   const periodEntries = entries.filter((entry) => isDateInRange(entry.localDate, range));
   const totalCost = sumEntryCosts(periodEntries);
   return {
-    ...distance,
     totalCost,
     entryCount: periodEntries.length,
     costPer100Km: calculateCostPer100Km(totalCost, distance.distanceKm),
+    ...distance,
   };
 }

@@ -74,8 +74,8 @@ export function calculateVehicleFigures(
   return {
     total: calculateSplitFigures(vehicle, entries, period.range),
     monthly: period.monthRanges.map((range) => ({
-      ...calculateSplitFigures(vehicle, entries, range),
       month: getIsoMonth(range.startDate),
+      ...calculateSplitFigures(vehicle, entries, range),
     })),
     consumptionTrends: ENTRY_KINDS.flatMap(
       (kind) => calculateConsumptionTrend(intervals, kind, period.monthRanges) ?? [],
@@ -95,5 +95,5 @@ function calculateSplitFigures(
     vehicle.kind === 'reev' && figures.entryCount > 0
       ? calculateEnergySplit(vehicle, entries, range, figures.distanceKm)
       : null;
-  return { ...figures, energySplit };
+  return { energySplit, ...figures };
 }

@@ -3,6 +3,7 @@ import type { Vehicle } from '@tankwatt/contract';
 import type { Database } from '../../platform/database';
 import type { DataContext } from '../data-context';
 import { getDeviceState, updateDeviceState } from '../device-state/device-state-repository';
+import { definePreparedQuery } from '../records/prepared-query';
 import { getRecordColumns, isNotDeleted } from '../records/record-tables';
 import { createRecord, type RecordFields } from '../records/write-record';
 import { vehicles } from '../schema/vehicles';
@@ -20,15 +21,20 @@ export interface VehicleSelection {
   selectedVehicle: ListedVehicle | null;
 }
 
-/** Includes archived vehicles. */
-export function listVehicles(database: Database): ListedVehicle[] {
-  return database
+const getVehiclesQuery = definePreparedQuery((database) =>
+  database
     .select(getRecordColumns('vehicle'))
     .from(vehicles)
     .where(isNotDeleted(vehicles))
     .orderBy(vehicles.createdAt, vehicles.id)
+    .prepare(),
+);
+
+/** Includes archived vehicles. */
+export function listVehicles(database: Database): ListedVehicle[] {
+  return getVehiclesQuery(database)
     .all()
-    .map((vehicle, colorIndex) => ({ ...vehicle, colorIndex }));
+    .map((vehicle, colorIndex) => ({ colorIndex, ...vehicle }));
 }
 
 export function getVehicleSelection(database: Database): VehicleSelection {
