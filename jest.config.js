@@ -58,7 +58,7 @@ function createNativeProject(platform) {
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/mobile/test/native-setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/mobile/test/setup/native-setup.ts'],
   };
 }
 

@@ -1,6 +1,6 @@
 import { Workbook } from 'exceljs';
 
-import { MARCH_ENTRIES } from '../../mobile/test/reports';
+import { MARCH_ENTRIES } from '../../mobile/test/fixtures/reports';
 import { expect, test } from '../support/app-test';
 
 test('writes a workbook with the bundled exceljs while offline', async ({

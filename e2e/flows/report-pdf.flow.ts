@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { LANGUAGES } from '../../mobile/src/i18n/languages';
-import { SPECIAL_NOTES } from '../../mobile/test/reports';
+import { SPECIAL_NOTES } from '../../mobile/test/fixtures/reports';
 import { buildLongReport, buildOversizedReport, printReport } from '../support/report-pdf';
 
 const SAMPLES = [

@@ -1,5 +1,5 @@
 import { buildEntry, buildVehicle } from '../../mobile/test/builders';
-import { seedSession } from '../../mobile/test/seed-session';
+import { seedSession } from '../../mobile/test/fixtures/seed-session';
 import { startTestServer, type TestServer } from '../../server/test/test-server';
 import type { AppScenario } from '../support/preview-page';
 import { test } from '../support/screenshot-test';

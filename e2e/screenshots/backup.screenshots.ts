@@ -1,10 +1,10 @@
-import { buildBackupText, buildSettingRecords } from '../../mobile/test/backups';
 import {
   buildEntry,
   buildReminder,
   buildServiceRecord,
   buildVehicle,
 } from '../../mobile/test/builders';
+import { buildBackupText, buildSettingRecords } from '../../mobile/test/fixtures/backups';
 import { chooseBackupFile } from '../support/backup-page';
 import { expect, test } from '../support/screenshot-test';
 

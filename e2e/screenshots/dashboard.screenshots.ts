@@ -1,5 +1,5 @@
 import { buildCharge, buildEntry, buildVehicle } from '../../mobile/test/builders';
-import { buildMonthlyEntries } from '../../mobile/test/monthly-entries';
+import { buildMonthlyEntries } from '../../mobile/test/fixtures/monthly-entries';
 import type { AppScenario } from '../support/preview-page';
 import { expect, test } from '../support/screenshot-test';
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildEntry, buildServiceRecord, buildVehicle } from '../../mobile/test/builders';
-import { MARCH_ENTRIES } from '../../mobile/test/reports';
+import { MARCH_ENTRIES } from '../../mobile/test/fixtures/reports';
 import type { AppScenario } from '../support/preview-page';
 import { expect, test } from '../support/screenshot-test';
 

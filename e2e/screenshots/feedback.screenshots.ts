@@ -1,4 +1,4 @@
-import { seedFeedback } from '../../mobile/test/seed-feedback';
+import { seedFeedback } from '../../mobile/test/fixtures/seed-feedback';
 import { startTestServer, type TestServer } from '../../server/test/test-server';
 import { expect, test } from '../support/screenshot-test';
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { test } from '@playwright/test';
 
-import { buildReport, MARCH_ENTRIES } from '../../mobile/test/reports';
+import { buildReport, MARCH_ENTRIES } from '../../mobile/test/fixtures/reports';
 import { buildLongReport, buildOversizedReport, printReport } from '../support/report-pdf';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots/report-pdf');

@@ -1,4 +1,4 @@
-import { seedSession } from '../../mobile/test/seed-session';
+import { seedSession } from '../../mobile/test/fixtures/seed-session';
 import { startTestServer, type TestServer } from '../../server/test/test-server';
 import { submitCredentials } from '../support/account-page';
 import { test } from '../support/screenshot-test';

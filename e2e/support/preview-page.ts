@@ -6,7 +6,7 @@ import {
   type PreviewOptions,
 } from '../../mobile/dev/browser/preview-options';
 import type { DatabaseFaults } from '../../mobile/dev/database-faults';
-import { createSeededDataContext, type AppSeed } from '../../mobile/test/app-seed';
+import { createSeededDataContext, type AppSeed } from '../../mobile/test/fixtures/app-seed';
 
 const LAUNCH_TIMEOUT_MS = 90_000;
 

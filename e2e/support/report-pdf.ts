@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { Entry, Settings } from '@tankwatt/contract';
 
+import type { Report } from '../../mobile/src/data/reports/reports-repository';
 import { addDaysToDate } from '../../mobile/src/domain/dates';
 import { calculateTotalCost } from '../../mobile/src/domain/money';
 import { writePdf } from '../../mobile/src/features/export/writers/pdf/pdf-writer';
-import type { Report } from '../../mobile/src/data/reports/reports-repository';
 import {
   buildCharge,
   buildEntry,
@@ -12,7 +12,11 @@ import {
   buildServiceRecord,
   buildVehicle,
 } from '../../mobile/test/builders';
-import { buildReport, createReportContext, SPECIAL_NOTES } from '../../mobile/test/reports';
+import {
+  buildReport,
+  createReportContext,
+  SPECIAL_NOTES,
+} from '../../mobile/test/fixtures/reports';
 
 interface LongReportOptions {
   entryCount?: number;

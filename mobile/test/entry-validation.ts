@@ -7,8 +7,8 @@ import {
   type EntryInput,
 } from '../src/domain/entries/entry-input';
 import { validateEntry, type EntryValidation } from '../src/domain/entries/entry-validation';
-import { DISTANCE_INPUT, formatNumberInput } from '../src/domain/number-input';
-import type { OdometerChain } from '../src/domain/odometer-order';
+import type { OdometerChain } from '../src/domain/entries/odometer-order';
+import { DISTANCE_INPUT, formatNumberInput } from '../src/domain/text/number-input';
 import { toDisplayDistance } from '../src/domain/units';
 import { buildVehicle } from './builders';
 

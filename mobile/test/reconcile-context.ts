@@ -1,7 +1,7 @@
 import type { Settings } from '@tankwatt/contract';
 
 import { buildVehicle } from './builders';
-import { createFakeNotifier } from './fake-notifier';
+import { createFakeNotifier } from './fakes/fake-notifier';
 import { createTestLocalization } from './localization';
 import { createTestDataContext, type SeedRecords } from './test-database';
 

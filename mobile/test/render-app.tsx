@@ -5,8 +5,8 @@ import { Linking } from 'react-native';
 import { injectDatabaseFaults, type DatabaseFaults } from '../dev/database-faults';
 import type { Services } from '../src/platform/services';
 import { App } from '../src/root/app';
-import { createSeededDataContext, type AppSeed } from './app-seed';
-import { createFakeServices } from './fake-services';
+import { createFakeServices } from './fakes/fake-services';
+import { createSeededDataContext, type AppSeed } from './fixtures/app-seed';
 
 /** The first launch in a file also compiles the screens that it opens. */
 const LAUNCH_TIMEOUT_MS = 150_000;

@@ -19,7 +19,7 @@ import { initializeDatabase } from '../src/data/initialize-database';
 import { storeRecords } from '../src/data/records/record-store';
 import { getRecordColumns, RECORD_TABLES } from '../src/data/records/record-tables';
 import type { Database } from '../src/platform/database';
-import { createFakeClock, type FakeClock } from './fake-clock';
+import { createFakeClock, type FakeClock } from './fakes/fake-clock';
 
 export interface SeedRecords {
   vehicles?: Vehicle[];

@@ -1,5 +1,5 @@
-import { createFakeClock } from '../../test/fake-clock';
-import { createFakeNotifier } from '../../test/fake-notifier';
+import { createFakeClock } from '../../test/fakes/fake-clock';
+import { createFakeNotifier } from '../../test/fakes/fake-notifier';
 import { createOneMinuteNotifier } from './one-minute-notifier';
 
 const content = { id: 'reminder-1', title: 'Inspection', body: 'Corolla' };

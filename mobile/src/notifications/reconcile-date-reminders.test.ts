@@ -1,5 +1,5 @@
 import { buildReminder, VEHICLE_ID } from '../../test/builders';
-import { DENIED_PERMISSION, GRANTED_PERMISSION } from '../../test/fake-notifier';
+import { DENIED_PERMISSION, GRANTED_PERMISSION } from '../../test/fakes/fake-notifier';
 import { createTestLocalization } from '../../test/localization';
 import { createReconcileContext } from '../../test/reconcile-context';
 import { createTestDataContext } from '../../test/test-database';

@@ -1,4 +1,4 @@
-/** @jest-environment ./mobile/test/time-zone-environment.js */
+/** @jest-environment ./mobile/test/setup/time-zone-environment.js */
 import { buildReminder } from '../../test/builders';
 import { createReconcileContext } from '../../test/reconcile-context';
 import { reconcileNotifications } from './reconcile-notifications';

@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { returnToForeground } from '../../test/app-state';
 import { buildReminder } from '../../test/builders';
 import {
   createFakeNotifier,
   DENIED_PERMISSION,
   GRANTED_PERMISSION,
-} from '../../test/fake-notifier';
+} from '../../test/fakes/fake-notifier';
 import { renderApp } from '../../test/render-app';
+import { returnToForeground } from '../../test/screens/app-state';
 
 const NOT_ASKED_PERMISSION = { granted: false, canAskAgain: true };
 const NEW_REMINDER_ROUTE = '/reminders/new?date=2027-05-14';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSeededDataContext } from '../../test/app-seed';
+import { createSeededDataContext } from '../../test/fixtures/app-seed';
 import { renderApp } from '../../test/render-app';
 
 const OPEN_ERROR = new Error('disk I/O error');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { IRREGULAR_RECORDS } from '../../test/irregular-records';
+import { IRREGULAR_RECORDS } from '../../test/fixtures/irregular-records';
 import { renderApp } from '../../test/render-app';
 
 const { entries, reminders, serviceRecords } = IRREGULAR_RECORDS;

@@ -2,7 +2,7 @@ import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
 
 import { buildVehicle } from '../../test/builders';
-import { createFakeTokenStore } from '../../test/fake-token-store';
+import { createFakeTokenStore } from '../../test/fakes/fake-token-store';
 import { createTestDataContext } from '../../test/test-database';
 import migrations from '../data/migrations/migrations';
 import { fuelTypes } from '../data/schema/fuel-types';

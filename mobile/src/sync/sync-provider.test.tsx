@@ -1,14 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Axios } from 'axios';
 
-import { renderSignedInApp } from '../../test/account-screens';
-import { returnToForeground } from '../../test/app-state';
 import { VEHICLE_ID } from '../../test/builders';
-import { createFakeNetworkStatus } from '../../test/fake-network-status';
+import { createFakeNetworkStatus } from '../../test/fakes/fake-network-status';
 import { renderApp } from '../../test/render-app';
-import { createSignedInDevice } from '../../test/sync-device';
-import { setUpSyncServer } from '../../test/sync-server';
-import { pressButton } from '../../test/user-actions';
+import { renderSignedInApp } from '../../test/screens/account-screens';
+import { returnToForeground } from '../../test/screens/app-state';
+import { pressButton } from '../../test/screens/user-actions';
+import { createSignedInDevice } from '../../test/sync/sync-device';
+import { setUpSyncServer } from '../../test/sync/sync-server';
 import { updateRecord } from '../data/records/write-record';
 import { countChanges } from '../data/sync/push-repository';
 import { ApiError } from './api/api-error';

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { BUILT_IN_FUEL_TYPE_IDS } from '../../src/domain/built-in-fuel-types';
 import { buildEntry, buildVehicle } from '../builders';
-import { listStoredEntries, submitEntryForm, swipeEntryRow } from '../entry-screens';
-import { createFakeNetworkStatus } from '../fake-network-status';
+import { createFakeNetworkStatus } from '../fakes/fake-network-status';
 import { renderApp } from '../render-app';
-import { fillFields } from '../user-actions';
+import { listStoredEntries, submitEntryForm, swipeEntryRow } from '../screens/entry-screens';
+import { fillFields } from '../screens/user-actions';
 
 it('check 1: logs a first entry after onboarding, offline', async () => {
   const services = { networkStatus: createFakeNetworkStatus(false) };

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import Papa from 'papaparse';
 
 import { buildEntry } from '../builders';
+import { MARCH_ENTRIES } from '../fixtures/reports';
 import { renderApp } from '../render-app';
-import { MARCH_ENTRIES } from '../reports';
 
 const mockOnExcelJsEvaluated = jest.fn();
 jest.mock('exceljs/dist/exceljs.bare.min.js', () => mockOnExcelJsEvaluated());

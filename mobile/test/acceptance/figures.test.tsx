@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry, buildVehicle, SECOND_VEHICLE_ID } from '../builders';
-import { getBarSeries, layOutCharts } from '../charts';
-import { buildMonthlyEntries } from '../monthly-entries';
+import { buildMonthlyEntries } from '../fixtures/monthly-entries';
 import { renderApp } from '../render-app';
+import { getBarSeries, layOutCharts } from '../screens/charts';
 
 it('check 6: shows 400 km as 248.5 mi after the switch to miles', async () => {
   const { user } = await renderApp({ entries: [buildEntry({ odometer: 10_400 })] });

@@ -4,12 +4,12 @@ import { scheduleNotificationAsync } from 'expo-notifications';
 import { createOneMinuteNotifier } from '../../dev/notifier/one-minute-notifier';
 import { createExpoNotifier } from '../../src/platform/notifier/expo-notifier';
 import { buildReminder } from '../builders';
-import { createFakeClock } from '../fake-clock';
-import { pickDate } from '../fake-date-picker';
+import { createFakeClock } from '../fakes/fake-clock';
+import { pickDate } from '../fakes/fake-date-picker';
 import { renderApp } from '../render-app';
 
 jest.mock('expo-notifications', () =>
-  jest.requireActual('../mock-expo-notifications').createExpoNotificationsMock(),
+  jest.requireActual('../fakes/mock-expo-notifications').createExpoNotificationsMock(),
 );
 
 beforeEach(() => jest.mocked(scheduleNotificationAsync).mockClear());

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderSignedInApp, submitCredentials } from '../account-screens';
 import { renderApp } from '../render-app';
-import { setUpSyncServer } from '../sync-server';
-import { fillFields, pressButton } from '../user-actions';
+import { renderSignedInApp, submitCredentials } from '../screens/account-screens';
+import { fillFields, pressButton } from '../screens/user-actions';
+import { setUpSyncServer } from '../sync/sync-server';
 
 const server = setUpSyncServer();
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { BUILT_IN_FUEL_TYPE_IDS } from '../../src/domain/built-in-fuel-types';
 import { LANGUAGES } from '../../src/i18n/languages';
 import { buildEntry, buildVehicle } from '../builders';
-import { exportCsv } from '../export-csv';
+import { exportCsv } from '../fixtures/export-csv';
 import { createTestDataContext } from '../test-database';
 import { importText, listRecords } from './import-text';
 import { parseText } from './parse-text';

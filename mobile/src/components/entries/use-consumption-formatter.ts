@@ -1,7 +1,7 @@
 import type { EntryKind } from '@tankwatt/contract';
 import { useTranslation } from 'react-i18next';
 
-import type { Consumption } from '../../domain/consumption';
+import type { Consumption } from '../../domain/figures/consumption';
 import { useFormatter } from '../../i18n/localization-provider';
 
 /** Returns a function that formats a consumption and labels a REEV's overall figure as such. */

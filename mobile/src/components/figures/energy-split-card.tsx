@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { BreakEven, EnergyShare, EnergySplit } from '../../domain/energy-split';
+import type { BreakEven, EnergyShare, EnergySplit } from '../../domain/figures/energy-split';
 import { useFormatter } from '../../i18n/localization-provider';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme-provider';

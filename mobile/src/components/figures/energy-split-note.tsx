@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { BreakEven, EnergySplit } from '../../domain/energy-split';
+import type { BreakEven, EnergySplit } from '../../domain/figures/energy-split';
 import { Text } from '../ui/text';
 import { useAveragePriceFormatter } from './use-average-price-formatter';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../data/settings/settings-hooks';
 import type { ListedVehicle } from '../../data/vehicles/vehicles-repository';
-import type { ConsumptionTrend } from '../../domain/consumption-trend';
+import type { ConsumptionTrend } from '../../domain/figures/consumption-trend';
 import { getConsumptionUnit, toDisplayConsumption } from '../../domain/units';
 import { useFormatter } from '../../i18n/localization-provider';
 import type { ChartSeries } from '../charts/chart-series';

@@ -7,7 +7,7 @@ import {
   getAmountInput,
   parseNumberInput,
   type NumberInputFormat,
-} from '../../domain/number-input';
+} from '../../domain/text/number-input';
 import { toDisplayDistance, toStoredDistance } from '../../domain/units';
 
 /** Reads typed text as a number, and blank text as null. */

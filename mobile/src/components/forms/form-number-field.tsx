@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { reformatNumberInput, type NumberInputFormat } from '../../domain/number-input';
+import { reformatNumberInput, type NumberInputFormat } from '../../domain/text/number-input';
 import { useFormatter } from '../../i18n/localization-provider';
 import { FormTextField, type FormTextFieldProps } from './form-text-field';
 import { getNumberKeyboardProps } from './number-keyboard';

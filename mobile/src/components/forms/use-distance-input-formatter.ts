@@ -1,5 +1,5 @@
 import { useSettings } from '../../data/settings/settings-hooks';
-import { DISTANCE_INPUT } from '../../domain/number-input';
+import { DISTANCE_INPUT } from '../../domain/text/number-input';
 import { toDisplayDistance } from '../../domain/units';
 import { useNumberInputFormatter } from './use-number-input-formatter';
 

@@ -1,4 +1,4 @@
-import { formatNumberInput, type NumberInputFormat } from '../../domain/number-input';
+import { formatNumberInput, type NumberInputFormat } from '../../domain/text/number-input';
 import { useFormatter } from '../../i18n/localization-provider';
 
 type NumberInputFormatter = (value: number | null, format: NumberInputFormat) => string;

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressBackButton } from '../../../test/back-button';
-import { buildBackupText } from '../../../test/backups';
 import { buildVehicle } from '../../../test/builders';
+import { buildBackupText } from '../../../test/fixtures/backups';
 import { renderApp } from '../../../test/render-app';
+import { pressBackButton } from '../../../test/screens/back-button';
 
 it("returns to the previous step of a screen on Android's back button", async () => {
   const { fileAccess, systemUi } = await renderApp({ route: '/backup' });

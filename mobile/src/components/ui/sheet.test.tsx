@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { pressBackButton } from '../../../test/back-button';
 import { renderApp } from '../../../test/render-app';
+import { pressBackButton } from '../../../test/screens/back-button';
 
 const querySheetTitles = () => screen.queryAllByRole('heading', { name: 'Volume' });
 const getVolumeRow = () => screen.getByLabelText(/^Volume, /, { includeHiddenElements: true });

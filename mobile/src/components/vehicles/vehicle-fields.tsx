@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFuelTypesQuery } from '../../data/fuel-types/fuel-types-hooks';
 import { BUILT_IN_FUEL_TYPE_IDS } from '../../domain/built-in-fuel-types';
-import { DISTANCE_INPUT } from '../../domain/number-input';
+import { DISTANCE_INPUT } from '../../domain/text/number-input';
 import { canUseEnergy } from '../../domain/vehicle-kinds';
 import { useFormatter } from '../../i18n/localization-provider';
 import { FormNumberField } from '../forms/form-number-field';

@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 import type { EditableVehicle } from '../../data/vehicles/editable-vehicle-repository';
 import type { NewVehicle } from '../../data/vehicles/vehicles-repository';
-import type { OdometerChain } from '../../domain/odometer-order';
+import type { OdometerChain } from '../../domain/entries/odometer-order';
 import type { Formatter } from '../../i18n/formatter/formatter';
 import {
   createOdometerSchema,

@@ -4,7 +4,6 @@ import path from 'node:path';
 import { RECORD_TYPES } from '@tankwatt/contract';
 import fc from 'fast-check';
 
-import { readBackupText } from '../../../test/backups';
 import {
   buildEntry,
   buildFuelType,
@@ -12,6 +11,7 @@ import {
   buildServiceRecord,
   buildVehicle,
 } from '../../../test/builders';
+import { readBackupText } from '../../../test/fixtures/backups';
 import { createTestDataContext } from '../../../test/test-database';
 import { findRecord } from '../records/record-store';
 import { createBackupFile } from './create-backup';

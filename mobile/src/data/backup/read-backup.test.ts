@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 
-import { buildBackupText, buildSettingRecords, readBackupText } from '../../../test/backups';
 import { buildEntry, buildVehicle } from '../../../test/builders';
+import {
+  buildBackupText,
+  buildSettingRecords,
+  readBackupText,
+} from '../../../test/fixtures/backups';
 import { InvalidBackupError, readBackupFile } from './read-backup';
 
 describe('readBackupFile', () => {

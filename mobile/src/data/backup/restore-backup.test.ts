@@ -1,4 +1,3 @@
-import { buildBackup, buildSettingRecords } from '../../../test/backups';
 import {
   buildEntry,
   buildFuelType,
@@ -6,6 +5,7 @@ import {
   buildVehicle,
   VEHICLE_ID,
 } from '../../../test/builders';
+import { buildBackup, buildSettingRecords } from '../../../test/fixtures/backups';
 import { createTestDataContext } from '../../../test/test-database';
 import { findRecord } from '../records/record-store';
 import { writeRecords } from '../records/write-record';

@@ -1,6 +1,6 @@
-import { buildBackup } from '../../../test/backups';
 import { buildEntry } from '../../../test/builders';
-import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync-server';
+import { buildBackup } from '../../../test/fixtures/backups';
+import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync/sync-server';
 import { updateRecord } from '../records/write-record';
 import { restoreBackup } from './restore-backup';
 

@@ -1,16 +1,16 @@
 import type { Entry, FuelType } from '@tankwatt/contract';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import type { Consumption } from '../../domain/consumption';
-import type { AdjacentReadings, OdometerChain } from '../../domain/odometer-order';
+import type { AdjacentReadings, OdometerChain } from '../../domain/entries/odometer-order';
+import type { Consumption } from '../../domain/figures/consumption';
 import { useDataContext } from '../data-provider';
+import { listFuelTypesByLastUse } from '../fuel-types/fuel-types-repository';
 import { useLocalMutation } from '../local-mutation';
 import { useLocalQuery } from '../local-query';
 import { getVehicleSelection, type VehicleSelection } from '../vehicles/vehicles-repository';
 import {
   findEntry,
   findLastUnitPrice,
-  listFuelTypesByLastUse,
   saveEntry,
   setEntryDeleted,
   type EntrySubmission,

@@ -6,13 +6,7 @@ import { createTestDataContext } from '../../../test/test-database';
 import { BUILT_IN_FUEL_TYPE_IDS } from '../../domain/built-in-fuel-types';
 import { findRecord } from '../records/record-store';
 import { updateRecord } from '../records/write-record';
-import {
-  findEntry,
-  findLastUnitPrice,
-  listFuelTypesByLastUse,
-  saveEntry,
-  setEntryDeleted,
-} from './entry-repository';
+import { findEntry, findLastUnitPrice, saveEntry, setEntryDeleted } from './entry-repository';
 
 const { petrol95, diesel } = BUILT_IN_FUEL_TYPE_IDS;
 const ENTRY = buildEntry();
@@ -105,24 +99,5 @@ describe('findLastUnitPrice', () => {
     const steps = explainQueries(database, () => findLastUnitPrice(database, petrol95));
 
     expect(listUsedIndexes(steps)).toEqual(['entries_by_fuel_type']);
-  });
-});
-
-describe('listFuelTypesByLastUse', () => {
-  it('lists the most recently used type first and unused types last', async () => {
-    const laterEntry = buildEntry({ dateTime: '2027-03-20T08:00:00Z', fuelTypeId: diesel });
-    const { database } = await createContext([ENTRY, laterEntry]);
-
-    const names = listFuelTypesByLastUse(database).map((fuelType) => fuelType.name);
-
-    expect(names).toEqual(['Diesel', '95', '91', 'E20', 'E85', 'Diesel B7', 'EV']);
-  });
-
-  it('uses the fuel type index', async () => {
-    const { database } = await createContext();
-
-    const steps = explainQueries(database, () => listFuelTypesByLastUse(database));
-
-    expect(steps).toContainEqual(expect.stringMatching(/^SEARCH entries .*entries_by_fuel_type/));
   });
 });

@@ -1,17 +1,16 @@
-import type { Entry, FuelType } from '@tankwatt/contract';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import type { Entry } from '@tankwatt/contract';
+import { and, desc, eq } from 'drizzle-orm';
 
 import { pickChangedFields } from '../../domain/changed-fields';
-import type { Consumption } from '../../domain/consumption';
 import type { ValidEntry } from '../../domain/entries/entry-validation';
+import type { Consumption } from '../../domain/figures/consumption';
 import type { Database } from '../../platform/database';
 import type { DataContext } from '../data-context';
 import { getEntryConsumptions } from '../figures/consumption-repository';
 import { findRecord } from '../records/record-store';
-import { getRecordColumns, isNotDeleted } from '../records/record-tables';
+import { isNotDeleted } from '../records/record-tables';
 import { createRecord, updateRecord } from '../records/write-record';
 import { entries } from '../schema/entries';
-import { fuelTypes } from '../schema/fuel-types';
 
 /** How many of a fuel type's latest entries are searched for a price. An older price is stale. */
 const LAST_PRICE_ENTRY_COUNT = 30;
@@ -49,20 +48,6 @@ export function saveEntry(context: DataContext, submission: EntrySubmission): Co
 
 export function setEntryDeleted(context: DataContext, id: string, deleted: boolean): void {
   updateRecord(context, 'entry', id, { deleted });
-}
-
-/** Includes deleted fuel types, because an edited entry keeps its own. Unused types come last. */
-export function listFuelTypesByLastUse(database: Database): FuelType[] {
-  const lastUse = database
-    .select({ instantMs: sql`max(${entries.instantMs})` })
-    .from(entries)
-    .where(and(isNotDeleted(entries), eq(entries.fuelTypeId, fuelTypes.id)));
-
-  return database
-    .select(getRecordColumns('fuelType'))
-    .from(fuelTypes)
-    .orderBy(desc(lastUse), fuelTypes.id)
-    .all();
 }
 
 /** Skips free charges and entries without a price. */

@@ -9,7 +9,7 @@ import {
   type DatedReading,
   type OdometerBounds,
   type OdometerChain,
-} from '../../domain/odometer-order';
+} from '../../domain/entries/odometer-order';
 import type { Database } from '../../platform/database';
 import { definePreparedQuery } from '../records/prepared-query';
 import { isNotDeleted } from '../records/record-tables';

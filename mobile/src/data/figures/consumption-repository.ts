@@ -1,7 +1,7 @@
 import type { Entry } from '@tankwatt/contract';
 import { eq, sql } from 'drizzle-orm';
 
-import { findConsumptionIntervals, type Consumption } from '../../domain/consumption';
+import { findConsumptionIntervals, type Consumption } from '../../domain/figures/consumption';
 import type { Database } from '../../platform/database';
 import { ENTRY_SORT_KEYS } from '../records/entry-conditions';
 import { definePreparedQuery } from '../records/prepared-query';

@@ -1,6 +1,6 @@
 import { buildCharge, buildEntry, buildVehicle } from '../../../test/builders';
 import { createTestDataContext } from '../../../test/test-database';
-import { getMonthlyPeriod } from '../../domain/vehicle-figures';
+import { getMonthlyPeriod } from '../../domain/figures/monthly-period';
 import { getVehicleFigures } from './statistics-repository';
 
 const LATE_MARCH = '2027-03-20T08:00:00Z';

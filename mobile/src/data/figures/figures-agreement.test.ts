@@ -2,10 +2,10 @@ import type { Vehicle } from '@tankwatt/contract';
 import fc from 'fast-check';
 
 import { buildEntry, buildVehicle } from '../../../test/builders';
-import { createHistoryArbitrary } from '../../../test/history-arbitrary';
+import { createHistoryArbitrary } from '../../../test/fixtures/history-arbitrary';
 import { createTestDataContext, seedRecords } from '../../../test/test-database';
+import { getMonthlyPeriod } from '../../domain/figures/monthly-period';
 import { sumAmounts } from '../../domain/money';
-import { getMonthlyPeriod } from '../../domain/vehicle-figures';
 import type { Database } from '../../platform/database';
 import { NO_HISTORY_FILTERS } from '../history/history-filters';
 import { getHistoryPage } from '../history/history-repository';

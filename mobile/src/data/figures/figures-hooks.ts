@@ -1,7 +1,8 @@
 import type { Vehicle } from '@tankwatt/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { MonthlyPeriod, VehicleFigures } from '../../domain/vehicle-figures';
+import type { MonthlyPeriod } from '../../domain/figures/monthly-period';
+import type { VehicleFigures } from '../../domain/figures/vehicle-figures';
 import { useLocalQuery } from '../local-query';
 import type { ListedVehicle } from '../vehicles/vehicles-repository';
 import { getStatistics, getVehicleFigures, type Statistics } from './statistics-repository';

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
-import { createHistoryArbitrary } from '../../../test/history-arbitrary';
+import { createHistoryArbitrary } from '../../../test/fixtures/history-arbitrary';
 import { createTestDataContext, seedRecords } from '../../../test/test-database';
-import { findConsumptionIntervals } from '../../domain/consumption';
-import { estimateOdometerReadings } from '../../domain/odometer';
-import { calculateVehicleFigures, getMonthlyPeriod } from '../../domain/vehicle-figures';
+import { findConsumptionIntervals } from '../../domain/figures/consumption';
+import { getMonthlyPeriod } from '../../domain/figures/monthly-period';
+import { estimateOdometerReadings } from '../../domain/figures/odometer';
+import { calculateVehicleFigures } from '../../domain/figures/vehicle-figures';
 import { deriveEntryColumns } from '../records/entry-columns';
 import { entries as entriesTable } from '../schema/entries';
 import { getEntryConsumptions } from './consumption-repository';

@@ -1,7 +1,7 @@
 import { buildEntry, buildVehicle, SECOND_VEHICLE_ID } from '../../../test/builders';
 import { explainQueries, listUsedIndexes } from '../../../test/query-plan';
 import { createTestDataContext } from '../../../test/test-database';
-import { getMonthlyPeriod } from '../../domain/vehicle-figures';
+import { getMonthlyPeriod } from '../../domain/figures/monthly-period';
 import { getEntryConsumptions } from './consumption-repository';
 import { getLifetimeFigures } from './lifetime-repository';
 import { getPeriodFigures } from './period-repository';

@@ -1,7 +1,7 @@
 import { count } from 'drizzle-orm';
 
 import { LAST_DATE } from '../../domain/dates';
-import { calculateCostPer100Km } from '../../domain/period-figures';
+import { calculateCostPer100Km } from '../../domain/figures/period-figures';
 import type { Database } from '../../platform/database';
 import { selectAmountSum } from '../records/amount-sum';
 import { isNotDeleted } from '../records/record-tables';

@@ -2,7 +2,7 @@ import type { Vehicle } from '@tankwatt/contract';
 import { sql } from 'drizzle-orm';
 
 import { LAST_DATE, type IsoDate } from '../../domain/dates';
-import { estimateOdometerReadings, type OdometerReading } from '../../domain/odometer';
+import { estimateOdometerReadings, type OdometerReading } from '../../domain/figures/odometer';
 import type { Database } from '../../platform/database';
 import { ENTRY_SORT_KEYS } from '../records/entry-conditions';
 import { definePreparedQuery } from '../records/prepared-query';

@@ -2,7 +2,7 @@ import type { Vehicle } from '@tankwatt/contract';
 import { sql } from 'drizzle-orm';
 
 import type { DateRange } from '../../domain/dates';
-import { calculatePeriodFigures, type PeriodFigures } from '../../domain/period-figures';
+import { calculatePeriodFigures, type PeriodFigures } from '../../domain/figures/period-figures';
 import type { Database } from '../../platform/database';
 import { ENTRY_SORT_KEYS } from '../records/entry-conditions';
 import { definePreparedQuery } from '../records/prepared-query';

@@ -7,7 +7,7 @@ import {
 } from '../../../test/builders';
 import { createTestDataContext } from '../../../test/test-database';
 import { BUILT_IN_FUEL_TYPE_IDS } from '../../domain/built-in-fuel-types';
-import { getMonthlyPeriod } from '../../domain/vehicle-figures';
+import { getMonthlyPeriod } from '../../domain/figures/monthly-period';
 import { getStatistics } from './statistics-repository';
 
 async function getFirstQuarter(seed, vehicles = [buildVehicle()]) {

@@ -1,14 +1,11 @@
 import type { EntryKind, Vehicle } from '@tankwatt/contract';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 
-import type { ConsumptionEntry } from '../../domain/consumption';
 import { LAST_DATE, type DateRange } from '../../domain/dates';
-import type { PeriodEntry } from '../../domain/period-figures';
-import {
-  calculateVehicleFigures,
-  type MonthlyPeriod,
-  type VehicleFigures,
-} from '../../domain/vehicle-figures';
+import type { ConsumptionEntry } from '../../domain/figures/consumption';
+import type { MonthlyPeriod } from '../../domain/figures/monthly-period';
+import type { PeriodEntry } from '../../domain/figures/period-figures';
+import { calculateVehicleFigures, type VehicleFigures } from '../../domain/figures/vehicle-figures';
 import type { Database } from '../../platform/database';
 import { selectAmountSum } from '../records/amount-sum';
 import { ENTRY_SORT_KEYS, isRecordedInRange } from '../records/entry-conditions';

@@ -8,7 +8,7 @@ import {
   type DateRange,
   type IsoMonth,
 } from '../../domain/dates';
-import { getSearchTerms, normalizeSearchText } from '../../domain/search-text';
+import { getSearchTerms, normalizeSearchText } from '../../domain/text/search-text';
 import { isRecordedInRange } from '../records/entry-conditions';
 import { isNotDeleted } from '../records/record-tables';
 import { entries } from '../schema/entries';

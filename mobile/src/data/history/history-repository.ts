@@ -1,8 +1,8 @@
 import type { Entry } from '@tankwatt/contract';
 import { and, desc, sql, type SQL } from 'drizzle-orm';
 
-import type { Consumption } from '../../domain/consumption';
 import { getIsoMonth, getRecordedDate, type IsoMonth } from '../../domain/dates';
+import type { Consumption } from '../../domain/figures/consumption';
 import type { Database } from '../../platform/database';
 import { findConflictingEntryIds } from '../entries/odometer-order-repository';
 import { getEntryConsumptions } from '../figures/consumption-repository';

@@ -2,7 +2,7 @@ import type { Entry, FuelType, ServiceRecord } from '@tankwatt/contract';
 import { and, between, eq } from 'drizzle-orm';
 
 import type { DateRange } from '../../domain/dates';
-import type { OdometerBounds, OdometerChain } from '../../domain/odometer-order';
+import type { OdometerBounds, OdometerChain } from '../../domain/entries/odometer-order';
 import type { Database } from '../../platform/database';
 import { hasVehicleEntries } from '../entries/entry-existence-repository';
 import { getAdjacentReadings } from '../entries/odometer-order-repository';

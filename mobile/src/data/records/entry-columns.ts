@@ -1,7 +1,7 @@
 import type { Entry } from '@tankwatt/contract';
 
 import { getRecordedDate } from '../../domain/dates';
-import { normalizeSearchText } from '../../domain/search-text';
+import { normalizeSearchText } from '../../domain/text/search-text';
 import type { entries } from '../schema/entries';
 
 type DerivedEntryColumns = Pick<

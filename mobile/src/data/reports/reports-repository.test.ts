@@ -5,8 +5,8 @@ import {
   buildVehicle,
   SECOND_VEHICLE_ID,
 } from '../../../test/builders';
+import { buildReport, MARCH, MARCH_ENTRIES } from '../../../test/fixtures/reports';
 import { explainQueries, listUsedIndexes } from '../../../test/query-plan';
-import { buildReport, MARCH, MARCH_ENTRIES } from '../../../test/reports';
 import { createTestDataContext } from '../../../test/test-database';
 import { getReportSummary } from './reports-repository';
 

@@ -2,8 +2,8 @@ import type { Entry, EntryKind, ServiceRecord, Vehicle } from '@tankwatt/contrac
 import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { DateRange } from '../../domain/dates';
+import type { PeriodFigures } from '../../domain/figures/period-figures';
 import { sumAmounts } from '../../domain/money';
-import type { PeriodFigures } from '../../domain/period-figures';
 import type { Database } from '../../platform/database';
 import { getPeriodFigures } from '../figures/period-repository';
 import { selectAmountSum } from '../records/amount-sum';

@@ -2,7 +2,7 @@ import type { ServiceRecord } from '@tankwatt/contract';
 import { and, asc, between, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { DateRange, IsoDate } from '../../domain/dates';
-import type { OdometerReading } from '../../domain/odometer';
+import type { OdometerReading } from '../../domain/figures/odometer';
 import type { Database } from '../../platform/database';
 import { selectAmountSum } from '../records/amount-sum';
 import { definePreparedQuery } from '../records/prepared-query';

@@ -1,7 +1,7 @@
 import type { Vehicle } from '@tankwatt/contract';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
-import type { DatedReading, OdometerChain } from '../../domain/odometer-order';
+import type { DatedReading, OdometerChain } from '../../domain/entries/odometer-order';
 import type { Database } from '../../platform/database';
 import { hasVehicleEntries } from '../entries/entry-existence-repository';
 import { findRecord } from '../records/record-store';

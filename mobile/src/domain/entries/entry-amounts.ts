@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { calculateTotalCost, roundHalfUp, sumAmounts, UNIT_PRICE_DECIMALS } from '../money';
-import { QUANTITY_INPUT } from '../number-input';
+import { QUANTITY_INPUT } from '../text/number-input';
 
 export const AMOUNT_FIELDS = ['quantity', 'unitPrice', 'totalCost'] as const;
 export type AmountField = (typeof AMOUNT_FIELDS)[number];

@@ -8,8 +8,7 @@ import {
   parseNumberInput,
   QUANTITY_INPUT,
   type NumberInputFormat,
-} from '../number-input';
-import type { OdometerChain } from '../odometer-order';
+} from '../text/number-input';
 import {
   getQuantityUnit,
   toDisplayDistance,
@@ -29,6 +28,7 @@ import {
 } from './entry-amounts';
 import { isFreeCharge, type EntryInput, type EntryInputContext } from './entry-input';
 import { selectFuelType, selectKind, selectVehicle } from './entry-selection';
+import type { OdometerChain } from './odometer-order';
 
 /** An `EntryInput` with its defaults applied and its text read. It may be invalid. */
 export interface EntryDraft extends ResolvedAmounts {

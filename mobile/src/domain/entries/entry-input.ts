@@ -1,7 +1,7 @@
 import type { Entry, EntryKind, FuelType, Settings, Vehicle } from '@tankwatt/contract';
 
 import { toRecordedDateTime } from '../dates';
-import type { OdometerChain } from '../odometer-order';
+import type { OdometerChain } from './odometer-order';
 
 /** What the user typed and chose. Null is an untouched field, which follows its default. */
 export interface EntryInput {

@@ -1,12 +1,12 @@
 import type { Entry, EntryKind, FuelType, Vehicle } from '@tankwatt/contract';
 
-import type { OdometerChain } from '../odometer-order';
 import {
   ENERGY_BY_ENTRY_KIND,
   ENTRY_KIND_BY_ENERGY,
   ENTRY_KINDS_BY_VEHICLE_KIND,
 } from '../vehicle-kinds';
 import type { EntryInput, EntryInputContext } from './entry-input';
+import type { OdometerChain } from './odometer-order';
 
 /**
  * Sync can leave an entry on a vehicle whose kind another device changed. The form then treats the

@@ -1,17 +1,17 @@
 import { getMaximumQuantity, RECORD_LIMITS, type Entry, type Vehicle } from '@tankwatt/contract';
 
+import { compareDistances } from '../units';
+import { AMOUNT_FIELDS } from './entry-amounts';
+import { createEntryDraft, type EntryDraft } from './entry-draft';
+import type { EntryInput, EntryInputContext } from './entry-input';
+import { listChains, selectFuelTypeId } from './entry-selection';
 import {
   findOdometerConflict,
   getOdometerBounds,
   START_READING_FIELDS,
   type AdjacentReadings,
   type OdometerChain,
-} from '../odometer-order';
-import { compareDistances } from '../units';
-import { AMOUNT_FIELDS } from './entry-amounts';
-import { createEntryDraft, type EntryDraft } from './entry-draft';
-import type { EntryInput, EntryInputContext } from './entry-input';
-import { listChains, selectFuelTypeId } from './entry-selection';
+} from './odometer-order';
 
 export type EntryErrorCode =
   | 'required'

@@ -1,7 +1,7 @@
 import type { Vehicle } from '@tankwatt/contract';
 
 import { addDaysToDate, isDateInRange, type DateRange, type IsoDate } from '../dates';
-import { calculateDrivingPace, type OdometerReading } from '../odometer';
+import { calculateDrivingPace, type OdometerReading } from '../figures/odometer';
 
 const PACE_DAY_COUNT = 90;
 

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderSignedInApp } from '../../../test/account-screens';
 import { buildEntry, VEHICLE_ID } from '../../../test/builders';
-import { createFakeNetworkStatus } from '../../../test/fake-network-status';
-import { createFakeTokenStore } from '../../../test/fake-token-store';
+import { createFakeNetworkStatus } from '../../../test/fakes/fake-network-status';
+import { createFakeTokenStore } from '../../../test/fakes/fake-token-store';
 import { renderApp } from '../../../test/render-app';
-import { setUpSyncServer } from '../../../test/sync-server';
-import { fillFields, pressButton } from '../../../test/user-actions';
+import { renderSignedInApp } from '../../../test/screens/account-screens';
+import { fillFields, pressButton } from '../../../test/screens/user-actions';
+import { setUpSyncServer } from '../../../test/sync/sync-server';
 import { findRecord } from '../../data/records/record-store';
 
 const server = setUpSyncServer();

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { generateEmail } from '../../../../server/test/test-accounts';
-import { submitCredentials } from '../../../test/account-screens';
 import { buildVehicle } from '../../../test/builders';
 import { renderApp } from '../../../test/render-app';
-import { setUpSyncServer } from '../../../test/sync-server';
-import { fillFields, pressButton } from '../../../test/user-actions';
+import { submitCredentials } from '../../../test/screens/account-screens';
+import { fillFields, pressButton } from '../../../test/screens/user-actions';
+import { setUpSyncServer } from '../../../test/sync/sync-server';
 import { createApiClient } from '../../sync/api/api-client';
 
 const server = setUpSyncServer();

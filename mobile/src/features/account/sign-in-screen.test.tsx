@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { submitCredentials } from '../../../test/account-screens';
 import { buildEntry, buildVehicle, SECOND_VEHICLE_ID, VEHICLE_ID } from '../../../test/builders';
-import { createFakeNetworkStatus } from '../../../test/fake-network-status';
+import { createFakeNetworkStatus } from '../../../test/fakes/fake-network-status';
+import { seedSession } from '../../../test/fixtures/seed-session';
 import { renderApp } from '../../../test/render-app';
-import { seedSession } from '../../../test/seed-session';
-import { createSyncedDevices, setUpSyncServer } from '../../../test/sync-server';
-import { pressButton } from '../../../test/user-actions';
+import { submitCredentials } from '../../../test/screens/account-screens';
+import { pressButton } from '../../../test/screens/user-actions';
+import { createSyncedDevices, setUpSyncServer } from '../../../test/sync/sync-server';
 import { findRecord } from '../../data/records/record-store';
 import { updateSettings } from '../../data/settings/settings-repository';
 

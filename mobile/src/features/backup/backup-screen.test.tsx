@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildBackupText, buildSettingRecords } from '../../../test/backups';
 import { buildEntry, buildVehicle } from '../../../test/builders';
-import { createFakeNetworkStatus } from '../../../test/fake-network-status';
+import { createFakeNetworkStatus } from '../../../test/fakes/fake-network-status';
+import { buildBackupText, buildSettingRecords } from '../../../test/fixtures/backups';
 import { renderApp } from '../../../test/render-app';
 import { findRecord } from '../../data/records/record-store';
 

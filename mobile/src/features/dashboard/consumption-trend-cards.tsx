@@ -11,9 +11,9 @@ import { Badge } from '../../components/ui/badge';
 import { Card } from '../../components/ui/card';
 import { Text } from '../../components/ui/text';
 import type { ListedVehicle } from '../../data/vehicles/vehicles-repository';
-import { rateConsumption, type ConsumptionRating } from '../../domain/consumption-rating';
-import type { ConsumptionTrend } from '../../domain/consumption-trend';
 import type { IsoMonth } from '../../domain/dates';
+import { rateConsumption, type ConsumptionRating } from '../../domain/figures/consumption-rating';
+import type { ConsumptionTrend } from '../../domain/figures/consumption-trend';
 import { useFormatter } from '../../i18n/localization-provider';
 import { SPACING } from '../../theme/metrics';
 

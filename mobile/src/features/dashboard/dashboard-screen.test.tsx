@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { returnToForeground } from '../../../test/app-state';
 import {
   buildCharge,
   buildEntry,
@@ -8,8 +7,9 @@ import {
   buildVehicle,
   SECOND_VEHICLE_ID,
 } from '../../../test/builders';
-import { buildMonthlyEntries } from '../../../test/monthly-entries';
+import { buildMonthlyEntries } from '../../../test/fixtures/monthly-entries';
 import { renderApp } from '../../../test/render-app';
+import { returnToForeground } from '../../../test/screens/app-state';
 
 const REEV = buildVehicle({ kind: 'reev', startEvOdometer: 4000 });
 const REEV_CHARGE = buildCharge({ odometer: null, evOdometer: 4600, totalCost: 20 });

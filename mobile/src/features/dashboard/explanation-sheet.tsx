@@ -7,7 +7,7 @@ import { RowGroup } from '../../components/ui/row-group';
 import { Sheet } from '../../components/ui/sheet';
 import { Text } from '../../components/ui/text';
 import { ValueRow } from '../../components/ui/value-row';
-import type { MonthFigures } from '../../domain/vehicle-figures';
+import type { MonthFigures } from '../../domain/figures/vehicle-figures';
 import { useFormatter } from '../../i18n/localization-provider';
 import { useTheme } from '../../theme/theme-provider';
 

@@ -3,9 +3,9 @@ import { Trans, useTranslation } from 'react-i18next';
 
 import { Text } from '../../components/ui/text';
 import { useSettings } from '../../data/settings/settings-hooks';
+import type { MonthFigures } from '../../domain/figures/vehicle-figures';
 import { roundMoney } from '../../domain/money';
 import { toDisplayCostPer100 } from '../../domain/units';
-import type { MonthFigures } from '../../domain/vehicle-figures';
 import { useFormatter } from '../../i18n/localization-provider';
 import { useTheme } from '../../theme/theme-provider';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/ui/card';
 import { Section } from '../../components/ui/section';
 import { StatRow } from '../../components/ui/stat-row';
-import type { MonthFigures } from '../../domain/vehicle-figures';
+import type { MonthFigures } from '../../domain/figures/vehicle-figures';
 import { useFormatter } from '../../i18n/localization-provider';
 import { MainFigure } from './main-figure';
 

@@ -15,7 +15,7 @@ import { useLatestEntriesQuery } from '../../data/history/history-hooks';
 import type { EntryListItem } from '../../data/history/history-repository';
 import type { ListedVehicle } from '../../data/vehicles/vehicles-repository';
 import type { IsoMonth } from '../../domain/dates';
-import { getMonthlyPeriod, MAXIMUM_CHART_MONTH_COUNT } from '../../domain/vehicle-figures';
+import { getMonthlyPeriod, MAXIMUM_CHART_MONTH_COUNT } from '../../domain/figures/monthly-period';
 import { useFormatter } from '../../i18n/localization-provider';
 import { useToday } from '../../platform/use-today';
 import { ConsumptionTrendCards } from './consumption-trend-cards';

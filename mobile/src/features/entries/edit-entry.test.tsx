@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry, buildFuelType } from '../../../test/builders';
-import { listStoredEntries, submitEntryForm } from '../../../test/entry-screens';
 import { renderApp } from '../../../test/render-app';
-import { fillFields, pressButton } from '../../../test/user-actions';
+import { listStoredEntries, submitEntryForm } from '../../../test/screens/entry-screens';
+import { fillFields, pressButton } from '../../../test/screens/user-actions';
 
 const ENTRY = buildEntry();
 const route = `/entries/${ENTRY.id}`;

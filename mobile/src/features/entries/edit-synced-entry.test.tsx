@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderSignedInApp } from '../../../test/account-screens';
-import { returnToForeground } from '../../../test/app-state';
 import { buildCharge, buildEntry, buildFuelType } from '../../../test/builders';
-import { listStoredEntries, submitEntryForm } from '../../../test/entry-screens';
 import { renderApp } from '../../../test/render-app';
-import { createSignedInDevice } from '../../../test/sync-device';
-import { setUpSyncServer } from '../../../test/sync-server';
+import { renderSignedInApp } from '../../../test/screens/account-screens';
+import { returnToForeground } from '../../../test/screens/app-state';
+import { listStoredEntries, submitEntryForm } from '../../../test/screens/entry-screens';
+import { createSignedInDevice } from '../../../test/sync/sync-device';
+import { setUpSyncServer } from '../../../test/sync/sync-server';
 import { updateSettings } from '../../data/settings/settings-repository';
 import { BUILT_IN_FUEL_TYPE_IDS } from '../../domain/built-in-fuel-types';
 

@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildEntry, buildVehicle, SECOND_VEHICLE_ID } from '../../../test/builders';
-import { listStoredEntries, submitEntryForm } from '../../../test/entry-screens';
-import { pickDate } from '../../../test/fake-date-picker';
+import { pickDate } from '../../../test/fakes/fake-date-picker';
 import { renderApp } from '../../../test/render-app';
-import { fillFields } from '../../../test/user-actions';
+import { listStoredEntries, submitEntryForm } from '../../../test/screens/entry-screens';
+import { fillFields } from '../../../test/screens/user-actions';
 import { BUILT_IN_FUEL_TYPES } from '../../domain/built-in-fuel-types';
 
 const route = '/entries/new';

@@ -10,7 +10,7 @@ import { VehicleSelector } from '../../components/vehicles/vehicle-selector';
 import { useReportSummaryQuery } from '../../data/reports/reports-hooks';
 import type { ListedVehicle } from '../../data/vehicles/vehicles-repository';
 import type { DateRange } from '../../domain/dates';
-import { findReportRangeError } from '../../domain/report-range';
+import { findReportRangeError } from '../../domain/reports/report-range';
 import { FormatSelector } from './format-selector';
 import { RangeFields } from './range-fields';
 import type { ReportFormat } from './report-formats';

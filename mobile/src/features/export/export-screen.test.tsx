@@ -6,10 +6,10 @@ import {
   buildVehicle,
   SECOND_VEHICLE_ID,
 } from '../../../test/builders';
-import { pickDate } from '../../../test/fake-date-picker';
-import { createFakeNetworkStatus } from '../../../test/fake-network-status';
+import { pickDate } from '../../../test/fakes/fake-date-picker';
+import { createFakeNetworkStatus } from '../../../test/fakes/fake-network-status';
+import { MARCH_ENTRIES } from '../../../test/fixtures/reports';
 import { renderApp } from '../../../test/render-app';
-import { MARCH_ENTRIES } from '../../../test/reports';
 
 const archivedVan = buildVehicle({ id: SECOND_VEHICLE_ID, name: 'Van', archived: true });
 

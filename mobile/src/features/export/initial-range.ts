@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { DateRange, IsoDate } from '../../domain/dates';
-import { getPresetRange } from '../../domain/report-range';
+import { getPresetRange } from '../../domain/reports/report-range';
 
 const optionalDateSchema = z.iso.date().optional().catch(undefined);
 const parametersSchema = z.object({ startDate: optionalDateSchema, endDate: optionalDateSchema });

@@ -7,7 +7,7 @@ import { DatePickerSheet } from '../../components/ui/date-picker-sheet';
 import { RowGroup } from '../../components/ui/row-group';
 import { ValueRow } from '../../components/ui/value-row';
 import { parseIsoDate, toIsoDate, type DateRange, type IsoDate } from '../../domain/dates';
-import { findRangePreset, getPresetRange, RANGE_PRESETS } from '../../domain/report-range';
+import { findRangePreset, getPresetRange, RANGE_PRESETS } from '../../domain/reports/report-range';
 import { useFormatter } from '../../i18n/localization-provider';
 import { useToday } from '../../platform/use-today';
 

@@ -1,6 +1,6 @@
 import { buildVehicle } from '../../../test/builders';
-import { createFakeFileAccess } from '../../../test/fake-file-access';
-import { buildReport, createReportContext, MARCH_ENTRIES } from '../../../test/reports';
+import { createFakeFileAccess } from '../../../test/fakes/fake-file-access';
+import { buildReport, createReportContext, MARCH_ENTRIES } from '../../../test/fixtures/reports';
 import { shareReport } from './share-report';
 
 async function shareMarchReport(format, vehicleName = 'Corolla') {

@@ -2,11 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { startTcpProxy } from '../../../../server/test/tcp-proxy';
 import { TEST_FEEDBACK_EMAIL } from '../../../../server/test/test-server';
-import { createFakeNetworkStatus } from '../../../test/fake-network-status';
+import { createFakeNetworkStatus } from '../../../test/fakes/fake-network-status';
+import { seedFeedback } from '../../../test/fixtures/seed-feedback';
 import { renderApp } from '../../../test/render-app';
-import { seedFeedback } from '../../../test/seed-feedback';
-import { setUpSyncServer } from '../../../test/sync-server';
-import { fillFields, pressButton } from '../../../test/user-actions';
+import { fillFields, pressButton } from '../../../test/screens/user-actions';
+import { setUpSyncServer } from '../../../test/sync/sync-server';
 import { listFeedbackItems } from '../../data/feedback/feedback-repository';
 
 const FAILED_ITEM = { state: 'failed', error: { code: 'notFound', message: 'No route matches' } };

@@ -10,7 +10,7 @@ import { z } from 'zod';
 
 import { createNumberSchema, createRequiredTextSchema } from '../../components/forms/field-schemas';
 import type { FuelTypeFields } from '../../data/fuel-types/fuel-types-hooks';
-import { getUnitPriceInput } from '../../domain/number-input';
+import { getUnitPriceInput } from '../../domain/text/number-input';
 import { getQuantityUnit, toStoredUnitPrice } from '../../domain/units';
 import { ENTRY_KIND_BY_ENERGY } from '../../domain/vehicle-kinds';
 

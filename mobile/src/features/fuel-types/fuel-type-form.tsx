@@ -29,7 +29,7 @@ import {
 } from '../../data/fuel-types/fuel-types-hooks';
 import { useSettings } from '../../data/settings/settings-hooks';
 import { pickChangedFields } from '../../domain/changed-fields';
-import { getUnitPriceInput } from '../../domain/number-input';
+import { getUnitPriceInput } from '../../domain/text/number-input';
 import { getQuantityUnit, toDisplayUnitPrice } from '../../domain/units';
 import { ENTRY_KIND_BY_ENERGY } from '../../domain/vehicle-kinds';
 import { useFormatter } from '../../i18n/localization-provider';

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCharge, buildEntry } from '../../../test/builders';
-import { swipeEntryRow } from '../../../test/entry-screens';
 import { renderApp } from '../../../test/render-app';
+import { swipeEntryRow } from '../../../test/screens/entry-screens';
 
 const route = '/history';
 const ROW_LABEL = /^95, €50.00/;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDeviceLocale } from '../../../test/fake-services';
+import { buildDeviceLocale } from '../../../test/fakes/fake-services';
 import { renderApp } from '../../../test/render-app';
 import { listVehicles } from '../../data/vehicles/vehicles-repository';
 

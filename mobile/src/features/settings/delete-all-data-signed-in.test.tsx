@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderSignedInApp } from '../../../test/account-screens';
 import { buildEntry, buildReminder } from '../../../test/builders';
-import { createFakeNetworkStatus } from '../../../test/fake-network-status';
-import { createSignedInDevice } from '../../../test/sync-device';
-import { setUpSyncServer } from '../../../test/sync-server';
-import { pressButton } from '../../../test/user-actions';
+import { createFakeNetworkStatus } from '../../../test/fakes/fake-network-status';
+import { renderSignedInApp } from '../../../test/screens/account-screens';
+import { pressButton } from '../../../test/screens/user-actions';
+import { createSignedInDevice } from '../../../test/sync/sync-device';
+import { setUpSyncServer } from '../../../test/sync/sync-server';
 import { getDeviceState } from '../../data/device-state/device-state-repository';
 import { countChanges } from '../../data/sync/push-repository';
 

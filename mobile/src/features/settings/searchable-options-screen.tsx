@@ -8,7 +8,7 @@ import { OptionRow } from '../../components/ui/option-row';
 import { RowGroupItem } from '../../components/ui/row-group-item';
 import { SearchField } from '../../components/ui/search-field';
 import { StackScreen } from '../../components/ui/stack-screen';
-import { normalizeSearchText } from '../../domain/search-text';
+import { normalizeSearchText } from '../../domain/text/search-text';
 import { SPACING } from '../../theme/metrics';
 
 interface SearchableOption {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MissingChartCard } from '../../components/figures/missing-chart-card';
 import type { VehicleStatistics } from '../../data/figures/statistics-repository';
 import { useSettings } from '../../data/settings/settings-hooks';
-import { combinePeriodFigures } from '../../domain/period-figures';
+import { combinePeriodFigures } from '../../domain/figures/period-figures';
 import { toDisplayCostPer100 } from '../../domain/units';
 import type { Formatter } from '../../i18n/formatter/formatter';
 import { useFormatter } from '../../i18n/localization-provider';

@@ -5,8 +5,8 @@ import { RowGroup } from '../../components/ui/row-group';
 import { Section } from '../../components/ui/section';
 import { ValueRow } from '../../components/ui/value-row';
 import type { VehicleStatistics } from '../../data/figures/statistics-repository';
+import { calculateCostPer100Km, combinePeriodFigures } from '../../domain/figures/period-figures';
 import { sumAmounts } from '../../domain/money';
-import { calculateCostPer100Km, combinePeriodFigures } from '../../domain/period-figures';
 import { useFormatter } from '../../i18n/localization-provider';
 
 /** Energy plus service. Renders nothing for a period without service costs. */

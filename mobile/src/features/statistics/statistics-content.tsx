@@ -13,7 +13,7 @@ import { useStatisticsQuery } from '../../data/figures/figures-hooks';
 import type { Statistics } from '../../data/figures/statistics-repository';
 import type { ListedVehicle } from '../../data/vehicles/vehicles-repository';
 import { getIsoMonth } from '../../domain/dates';
-import { getMonthlyPeriod } from '../../domain/vehicle-figures';
+import { getMonthlyPeriod } from '../../domain/figures/monthly-period';
 import { useToday } from '../../platform/use-today';
 import { ConsumptionCards } from './consumption-cards';
 import { CostCard } from './cost-card';

@@ -6,9 +6,9 @@ import {
   buildVehicle,
   SECOND_VEHICLE_ID,
 } from '../../../test/builders';
-import { getFirstLineChartProps, layOutCharts } from '../../../test/charts';
-import { buildMonthlyEntries } from '../../../test/monthly-entries';
+import { buildMonthlyEntries } from '../../../test/fixtures/monthly-entries';
 import { renderApp } from '../../../test/render-app';
+import { getFirstLineChartProps, layOutCharts } from '../../../test/screens/charts';
 
 const TWO_VEHICLES = {
   vehicles: [buildVehicle(), buildVehicle({ id: SECOND_VEHICLE_ID, name: 'Van' })],

@@ -7,7 +7,7 @@ import { Skeleton } from '../../components/ui/skeleton';
 import { TabScreen } from '../../components/ui/tab-screen';
 import { AddFirstVehicleCard } from '../../components/vehicles/add-first-vehicle-card';
 import { useVehiclesQuery } from '../../data/vehicles/vehicles-hooks';
-import { MAXIMUM_CHART_MONTH_COUNT } from '../../domain/vehicle-figures';
+import { MAXIMUM_CHART_MONTH_COUNT } from '../../domain/figures/monthly-period';
 import { CHART_SKELETON_BLOCKS, StatisticsContent } from './statistics-content';
 import { useComparedVehicles } from './use-compared-vehicles';
 import { VehicleMultiSelector } from './vehicle-multi-selector';

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createExpoNotifier } from './expo-notifier';
 
 jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../test/mock-expo-notifications').createExpoNotificationsMock(),
+  jest.requireActual('../../../test/fakes/mock-expo-notifications').createExpoNotificationsMock(),
 );
 
 const expoMock = jest.mocked(Notifications);

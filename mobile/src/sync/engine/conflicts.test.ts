@@ -1,6 +1,6 @@
 import { buildVehicle, VEHICLE_ID } from '../../../test/builders';
-import { dropRequest, runInFlight } from '../../../test/sync-device';
-import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync-server';
+import { dropRequest, runInFlight } from '../../../test/sync/sync-device';
+import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync/sync-server';
 import { updateRecord, writeRecords } from '../../data/records/write-record';
 
 const server = setUpSyncServer();

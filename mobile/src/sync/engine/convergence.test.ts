@@ -7,8 +7,8 @@ import {
   dropResponse,
   forwardRequest,
   runInFlight,
-} from '../../../test/sync-device';
-import { setUpSyncServer, syncInOrder } from '../../../test/sync-server';
+} from '../../../test/sync/sync-device';
+import { setUpSyncServer, syncInOrder } from '../../../test/sync/sync-server';
 import { writeRecords } from '../../data/records/write-record';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -1,6 +1,6 @@
 import { buildEntry } from '../../../test/builders';
-import { dropRequest, forwardRequest, runInFlight } from '../../../test/sync-device';
-import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync-server';
+import { dropRequest, forwardRequest, runInFlight } from '../../../test/sync/sync-device';
+import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync/sync-server';
 import { updateRecord, writeRecords } from '../../data/records/write-record';
 
 const server = setUpSyncServer();

@@ -1,6 +1,6 @@
 import { buildEntry } from '../../../test/builders';
-import { runInFlight } from '../../../test/sync-device';
-import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync-server';
+import { runInFlight } from '../../../test/sync/sync-device';
+import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync/sync-server';
 import { updateRecord, writeRecords } from '../../data/records/write-record';
 import { listRejectedChanges } from '../../data/sync/push-repository';
 

@@ -1,5 +1,5 @@
 import { buildEntry, buildVehicle, VEHICLE_ID } from '../../../test/builders';
-import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync-server';
+import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync/sync-server';
 
 const server = setUpSyncServer();
 

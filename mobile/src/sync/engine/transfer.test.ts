@@ -12,8 +12,8 @@ import {
   dropRequest,
   dropResponse,
   forwardRequest,
-} from '../../../test/sync-device';
-import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync-server';
+} from '../../../test/sync/sync-device';
+import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync/sync-server';
 import { updateRecord, writeRecords } from '../../data/records/write-record';
 import { getSyncState } from '../../data/sync/sync-state-repository';
 

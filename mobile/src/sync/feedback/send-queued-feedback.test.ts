@@ -1,5 +1,5 @@
-import { seedFeedback } from '../../../test/seed-feedback';
-import { setUpSyncServer } from '../../../test/sync-server';
+import { seedFeedback } from '../../../test/fixtures/seed-feedback';
+import { setUpSyncServer } from '../../../test/sync/sync-server';
 import { createTestDataContext } from '../../../test/test-database';
 import { eraseDatabase } from '../../data/device-state/erase-database';
 import { listFeedbackItems } from '../../data/feedback/feedback-repository';

@@ -1,6 +1,11 @@
 import { buildEntry, buildVehicle, SECOND_VEHICLE_ID, VEHICLE_ID } from '../../../test/builders';
-import { createDevice, dropResponse, forwardRequest, runInFlight } from '../../../test/sync-device';
-import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync-server';
+import {
+  createDevice,
+  dropResponse,
+  forwardRequest,
+  runInFlight,
+} from '../../../test/sync/sync-device';
+import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync/sync-server';
 import { updateRecord, writeRecords } from '../../data/records/write-record';
 import { BUILT_IN_FUEL_TYPE_IDS } from '../../domain/built-in-fuel-types';
 import {

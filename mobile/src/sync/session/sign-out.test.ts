@@ -1,6 +1,6 @@
 import { buildEntry, buildVehicle, VEHICLE_ID } from '../../../test/builders';
-import { dropRequest, runInFlight } from '../../../test/sync-device';
-import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync-server';
+import { dropRequest, runInFlight } from '../../../test/sync/sync-device';
+import { createSyncedDevices, setUpSyncServer, syncInOrder } from '../../../test/sync/sync-server';
 import { updateRecord } from '../../data/records/write-record';
 import { getSyncState } from '../../data/sync/sync-state-repository';
 import { startSession } from './sign-in';

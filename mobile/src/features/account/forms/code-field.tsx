@@ -11,7 +11,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { FieldFrame, getFieldBoxStyle } from '../../../components/ui/field-frame';
 import { Text } from '../../../components/ui/text';
-import { toLatinDigits } from '../../../domain/digits';
+import { toLatinDigits } from '../../../domain/text/digits';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme-provider';
 

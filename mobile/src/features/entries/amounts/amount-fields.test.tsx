@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry, buildFuelType, buildVehicle } from '../../../../test/builders';
-import { listStoredEntries, submitEntryForm } from '../../../../test/entry-screens';
 import { renderApp } from '../../../../test/render-app';
-import { fillFields } from '../../../../test/user-actions';
+import { listStoredEntries, submitEntryForm } from '../../../../test/screens/entry-screens';
+import { fillFields } from '../../../../test/screens/user-actions';
 
 const route = '/entries/new';
 

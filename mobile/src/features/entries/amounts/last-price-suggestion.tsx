@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useNumberInputFormatter } from '../../../components/forms/use-number-input-formatter';
 import { Chip } from '../../../components/ui/chip';
 import { useLastUnitPriceQuery } from '../../../data/entries/entry-hooks';
-import { getUnitPriceInput } from '../../../domain/number-input';
+import { getUnitPriceInput } from '../../../domain/text/number-input';
 import { getQuantityUnit, toDisplayUnitPrice } from '../../../domain/units';
 import { useFormatter } from '../../../i18n/localization-provider';
 import { useEntryField, useEntryForm } from '../entry-form-context';

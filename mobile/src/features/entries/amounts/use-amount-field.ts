@@ -5,7 +5,7 @@ import { getNumberKeyboardProps } from '../../../components/forms/number-keyboar
 import type { TextFieldProps } from '../../../components/ui/text-field';
 import type { AmountField } from '../../../domain/entries/entry-amounts';
 import { createEntryDraft, getAmountFieldFormat } from '../../../domain/entries/entry-draft';
-import { formatNumberInput, reformatNumberInput } from '../../../domain/number-input';
+import { formatNumberInput, reformatNumberInput } from '../../../domain/text/number-input';
 import { useFormatter } from '../../../i18n/localization-provider';
 import { useEntryField, useEntryForm, useEntrySelector } from '../entry-form-context';
 

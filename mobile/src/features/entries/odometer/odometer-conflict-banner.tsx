@@ -11,7 +11,7 @@ import {
   findOdometerConflict,
   getOdometerBounds,
   type OdometerChain,
-} from '../../../domain/odometer-order';
+} from '../../../domain/entries/odometer-order';
 import { useFormatter } from '../../../i18n/localization-provider';
 import { useEntryField, useEntryForm, useEntrySelector } from '../entry-form-context';
 import { useAdjacentReadings } from './use-adjacent-readings';

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { FormNumberField } from '../../../components/forms/form-number-field';
 import { parseReading } from '../../../domain/entries/entry-draft';
 import { selectVehicle } from '../../../domain/entries/entry-selection';
-import { DISTANCE_INPUT } from '../../../domain/number-input';
 import {
   getOdometerBounds,
   ODOMETER_CHAINS,
   type OdometerChain,
-} from '../../../domain/odometer-order';
+} from '../../../domain/entries/odometer-order';
+import { DISTANCE_INPUT } from '../../../domain/text/number-input';
 import { compareDistances } from '../../../domain/units';
 import { useFormatter } from '../../../i18n/localization-provider';
 import { useEntryForm, useEntrySelector } from '../entry-form-context';

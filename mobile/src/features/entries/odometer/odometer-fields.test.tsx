@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry, VEHICLE_ID } from '../../../../test/builders';
-import { submitEntryForm } from '../../../../test/entry-screens';
-import { pickDate } from '../../../../test/fake-date-picker';
+import { pickDate } from '../../../../test/fakes/fake-date-picker';
 import { renderApp } from '../../../../test/render-app';
-import { fillFields } from '../../../../test/user-actions';
+import { submitEntryForm } from '../../../../test/screens/entry-screens';
+import { fillFields } from '../../../../test/screens/user-actions';
 import { findRecord } from '../../../data/records/record-store';
 
 const route = '/entries/new';

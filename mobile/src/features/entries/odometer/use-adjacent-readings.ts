@@ -1,6 +1,6 @@
 import { useAdjacentReadingsQuery } from '../../../data/entries/entry-hooks';
 import { selectVehicle } from '../../../domain/entries/entry-selection';
-import type { AdjacentReadings, OdometerChain } from '../../../domain/odometer-order';
+import type { AdjacentReadings, OdometerChain } from '../../../domain/entries/odometer-order';
 import { useEntryForm, useEntrySelector } from '../entry-form-context';
 
 /** Returns the readings around the form's vehicle and date, or undefined while they load. */

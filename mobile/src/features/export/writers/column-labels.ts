@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { CsvColumn } from '../../../domain/tankwatt-csv';
+import type { CsvColumn } from '../../../domain/reports/tankwatt-csv';
 
 export function getColumnLabels(t: TFunction): Record<CsvColumn, string> {
   return {

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
 import { buildCharge, buildEntry, buildFuelType, buildVehicle } from '../../../../test/builders';
-import { exportCsv } from '../../../../test/export-csv';
-import { MARCH_ENTRIES, SPECIAL_NOTES } from '../../../../test/reports';
-import { parseCsvHeader } from '../../../domain/tankwatt-csv';
+import { exportCsv } from '../../../../test/fixtures/export-csv';
+import { MARCH_ENTRIES, SPECIAL_NOTES } from '../../../../test/fixtures/reports';
+import { parseCsvHeader } from '../../../domain/reports/tankwatt-csv';
 import { LANGUAGES } from '../../../i18n/languages';
 
 async function exportRows(seed, settings) {

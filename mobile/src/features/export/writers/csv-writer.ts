@@ -8,14 +8,14 @@ import {
 import { mapInChunks, type ProgressListener } from '../../../domain/chunked-work';
 import { getLocalDateTime, getRecordedDate } from '../../../domain/dates';
 import { roundMoney } from '../../../domain/money';
+import { addFormulaGuard } from '../../../domain/reports/formula-guard';
 import {
-  addFormulaGuard,
   buildCsvHeader,
   CSV_COLUMNS,
   CSV_QUANTITY_UNITS,
   formatCsvUtcOffset,
   type CsvColumn,
-} from '../../../domain/tankwatt-csv';
+} from '../../../domain/reports/tankwatt-csv';
 import { getQuantityUnit } from '../../../domain/units';
 import { ENTRY_KINDS_BY_VEHICLE_KIND } from '../../../domain/vehicle-kinds';
 import { toDistanceCell, toQuantityCell, toUnitPriceCell } from './cell-values';

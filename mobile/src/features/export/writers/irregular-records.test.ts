@@ -1,5 +1,5 @@
-import { IRREGULAR_RECORDS } from '../../../../test/irregular-records';
-import { buildReport, createReportContext } from '../../../../test/reports';
+import { IRREGULAR_RECORDS } from '../../../../test/fixtures/irregular-records';
+import { buildReport, createReportContext } from '../../../../test/fixtures/reports';
 import { writeCsv } from './csv-writer';
 import { writePdf } from './pdf/pdf-writer';
 

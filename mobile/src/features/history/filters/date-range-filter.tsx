@@ -7,7 +7,11 @@ import { RowGroup } from '../../../components/ui/row-group';
 import { SelectSheet } from '../../../components/ui/select-sheet';
 import { ValueRow } from '../../../components/ui/value-row';
 import { parseIsoDate, toIsoDate, type DateRange } from '../../../domain/dates';
-import { findRangePreset, getPresetRange, RANGE_PRESETS } from '../../../domain/report-range';
+import {
+  findRangePreset,
+  getPresetRange,
+  RANGE_PRESETS,
+} from '../../../domain/reports/report-range';
 import { useFormatter } from '../../../i18n/localization-provider';
 import { useToday } from '../../../platform/use-today';
 import { FilterChip } from './filter-chip';

@@ -7,7 +7,7 @@ import {
   buildVehicle,
   SECOND_VEHICLE_ID,
 } from '../../../../test/builders';
-import { pickDate } from '../../../../test/fake-date-picker';
+import { pickDate } from '../../../../test/fakes/fake-date-picker';
 import { renderApp } from '../../../../test/render-app';
 
 const SEED = {

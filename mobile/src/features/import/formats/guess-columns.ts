@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../../domain/search-text';
+import { normalizeSearchText } from '../../../domain/text/search-text';
 import type { ColumnMapping, SourceField } from '../parser/source-file';
 
 /** Columns that are calculated from others, and whose names contain the words of real fields. */

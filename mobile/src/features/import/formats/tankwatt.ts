@@ -1,10 +1,10 @@
+import { removeFormulaGuard } from '../../../domain/reports/formula-guard';
 import {
   CSV_COLUMNS,
   parseCsvHeader,
   parseCsvQuantityUnit,
-  removeFormulaGuard,
   type CsvColumn,
-} from '../../../domain/tankwatt-csv';
+} from '../../../domain/reports/tankwatt-csv';
 import type { CsvRow } from '../parser/csv-rows';
 import type { FileQuantityUnit } from '../parser/import-types';
 import type { SourceFile, SourceRecord } from '../parser/source-file';

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../../domain/search-text';
+import { normalizeSearchText } from '../../../domain/text/search-text';
 import { splitNumberText } from '../values/number-text';
 import { FILE_QUANTITY_UNITS, findQuantityUnits, hasUnsupportedUnit } from '../values/unit-text';
 import type { FileQuantityUnit } from './import-types';

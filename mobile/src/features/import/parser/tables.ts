@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../../domain/search-text';
+import { normalizeSearchText } from '../../../domain/text/search-text';
 import type { CsvRow } from './csv-rows';
 import type { Cells, ColumnMapping, SourceTable, Table } from './source-file';
 

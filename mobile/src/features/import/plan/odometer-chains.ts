@@ -6,7 +6,7 @@ import {
   findOdometerConflict,
   ODOMETER_CHAINS,
   type OdometerChain,
-} from '../../../domain/odometer-order';
+} from '../../../domain/entries/odometer-order';
 
 interface Reading {
   entry: EntryIdentity;

@@ -2,7 +2,7 @@ import type { VehicleKind } from '@tankwatt/contract';
 
 import type { VehicleSetup } from '../../../data/import/import-repository';
 import type { VehicleSnapshot } from '../../../data/import/import-snapshot-repository';
-import { START_READING_FIELDS, type OdometerChain } from '../../../domain/odometer-order';
+import { START_READING_FIELDS, type OdometerChain } from '../../../domain/entries/odometer-order';
 import { ENTRY_KINDS_BY_VEHICLE_KIND } from '../../../domain/vehicle-kinds';
 import type { ImportedEntry, ImportedServiceRecord, ImportedVehicle } from '../parser/import-types';
 import { listReadings } from './odometer-chains';

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../../domain/search-text';
+import { normalizeSearchText } from '../../../domain/text/search-text';
 import { parseCode } from './number-text';
 
 function createWordSet(words: string): Set<string> {

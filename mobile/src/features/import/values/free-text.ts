@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../../domain/search-text';
+import { normalizeSearchText } from '../../../domain/text/search-text';
 
 const ABBREVIATION_LENGTH = 60;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../../domain/search-text';
+import { normalizeSearchText } from '../../../domain/text/search-text';
 import { LANGUAGES } from '../../../i18n/languages';
 
 /** Null stands for a name of two months: `listopad` is October in Croatian, November in Polish. */

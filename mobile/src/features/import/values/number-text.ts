@@ -1,5 +1,5 @@
-import { toLatinDigits } from '../../../domain/digits';
-import { parseNumberInput } from '../../../domain/number-input';
+import { toLatinDigits } from '../../../domain/text/digits';
+import { parseNumberInput } from '../../../domain/text/number-input';
 import type { DecimalMark } from '../parser/import-types';
 import { findCurrency } from './currency-text';
 import { hasUnit } from './unit-text';

@@ -1,6 +1,6 @@
 import type { DistanceUnit } from '@tankwatt/contract';
 
-import { normalizeSearchText } from '../../../domain/search-text';
+import { normalizeSearchText } from '../../../domain/text/search-text';
 import type { FileQuantityUnit } from '../parser/import-types';
 
 export const FILE_QUANTITY_UNITS: FileQuantityUnit[] = ['L', 'galUS', 'galUK', 'kWh'];

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormNumberField } from '../../../components/forms/form-number-field';
 import type { FormTextFieldProps } from '../../../components/forms/form-text-field';
 import { useLatestOdometerQuery } from '../../../data/reminders/reminders-hooks';
-import { DISTANCE_INPUT } from '../../../domain/number-input';
+import { DISTANCE_INPUT } from '../../../domain/text/number-input';
 import { useFormatter } from '../../../i18n/localization-provider';
 
 /** A distance field with the vehicle's latest reading as its hint. */

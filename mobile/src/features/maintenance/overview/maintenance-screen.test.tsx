@@ -7,7 +7,7 @@ import {
   buildVehicle,
   SECOND_VEHICLE_ID,
 } from '../../../../test/builders';
-import { buildDeviceLocale } from '../../../../test/fake-services';
+import { buildDeviceLocale } from '../../../../test/fakes/fake-services';
 import { renderApp } from '../../../../test/render-app';
 
 const route = '/maintenance';

@@ -5,7 +5,7 @@ import { FormNumberField } from '../../../components/forms/form-number-field';
 import { useNumberInputFormatter } from '../../../components/forms/use-number-input-formatter';
 import { Chip } from '../../../components/ui/chip';
 import { ChipRow } from '../../../components/ui/chip-row';
-import { parseNumberInput } from '../../../domain/number-input';
+import { parseNumberInput } from '../../../domain/text/number-input';
 import { INTERVAL_FIELDS, type IntervalMeasure, type IntervalName } from './interval-fields';
 import type { ReminderFormControl } from './reminder-form-schema';
 import { useIntervalMeasures } from './use-interval-measures';

@@ -7,7 +7,7 @@ import { Button } from '../../../components/ui/button';
 import { Sheet } from '../../../components/ui/sheet';
 import { Text } from '../../../components/ui/text';
 import { ValueRow } from '../../../components/ui/value-row';
-import { parseNumberInput } from '../../../domain/number-input';
+import { parseNumberInput } from '../../../domain/text/number-input';
 import { IntervalField } from './interval-field';
 import { INTERVAL_FIELDS, type IntervalMeasure, type IntervalName } from './interval-fields';
 import type { ReminderFormControl } from './reminder-form-schema';

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildReminder } from '../../../../test/builders';
-import { pickDate } from '../../../../test/fake-date-picker';
+import { pickDate } from '../../../../test/fakes/fake-date-picker';
 import { renderApp } from '../../../../test/render-app';
 import { findRecord } from '../../../data/records/record-store';
 

@@ -10,8 +10,8 @@ import {
   requireValue,
 } from '../../../components/forms/field-schemas';
 import type { RecordFields } from '../../../data/records/write-record';
-import { INTEGER_INPUT } from '../../../domain/number-input';
 import { DEFAULT_NOTICE_DAYS, getDefaultNoticeKm } from '../../../domain/reminders/thresholds';
+import { INTEGER_INPUT } from '../../../domain/text/number-input';
 
 export type ReminderFormOutput = Omit<RecordFields<'reminder'>, 'state'>;
 export type ReminderFormValues = Record<Exclude<keyof ReminderFormOutput, 'mode'>, string> &

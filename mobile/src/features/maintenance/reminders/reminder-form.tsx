@@ -18,7 +18,7 @@ import { VehicleSelector } from '../../../components/vehicles/vehicle-selector';
 import { useSettings } from '../../../data/settings/settings-hooks';
 import type { ListedVehicle } from '../../../data/vehicles/vehicles-repository';
 import { pickChangedFields } from '../../../domain/changed-fields';
-import { INTEGER_INPUT } from '../../../domain/number-input';
+import { INTEGER_INPUT } from '../../../domain/text/number-input';
 import { useRequestNotificationPermissionMutation } from '../../../notifications/permission-hooks';
 import { DateAndOdometerColumns } from '../forms/date-and-odometer-columns';
 import { DateField } from '../forms/date-field';

@@ -5,7 +5,7 @@ import {
   DISTANCE_INPUT,
   INTEGER_INPUT,
   type NumberInputFormat,
-} from '../../../domain/number-input';
+} from '../../../domain/text/number-input';
 import { toStoredDistance } from '../../../domain/units';
 import { useFormatter } from '../../../i18n/localization-provider';
 import type { IntervalMeasure } from './interval-fields';

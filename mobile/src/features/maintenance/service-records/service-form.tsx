@@ -19,7 +19,7 @@ import { useSettings } from '../../../data/settings/settings-hooks';
 import type { ListedVehicle } from '../../../data/vehicles/vehicles-repository';
 import { pickChangedFields } from '../../../domain/changed-fields';
 import { parseIsoDate } from '../../../domain/dates';
-import { getAmountInput } from '../../../domain/number-input';
+import { getAmountInput } from '../../../domain/text/number-input';
 import { useFormatter } from '../../../i18n/localization-provider';
 import { useToday } from '../../../platform/use-today';
 import { DateAndOdometerColumns } from '../forms/date-and-odometer-columns';

@@ -6,7 +6,7 @@ import {
   createReportContext,
   MARCH_ENTRIES,
   SPECIAL_NOTES,
-} from '../../../../../test/reports';
+} from '../../../../../test/fixtures/reports';
 import { LANGUAGES } from '../../../../i18n/languages';
 import { writeExcel } from './excel-writer';
 

@@ -4,7 +4,11 @@ import {
   buildServiceRecord,
   buildVehicle,
 } from '../../../../../test/builders';
-import { buildReport, createReportContext, MARCH_ENTRIES } from '../../../../../test/reports';
+import {
+  buildReport,
+  createReportContext,
+  MARCH_ENTRIES,
+} from '../../../../../test/fixtures/reports';
 import { LANGUAGES } from '../../../../i18n/languages';
 import { writePdf } from './pdf-writer';
 
