@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../theme/metrics';
@@ -11,8 +11,10 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
   const { colors } = useTheme();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
   return (
-    <ToastAnchor style={[styles.footer, { backgroundColor: colors.background, paddingBottom }]}>
-      {children}
+    <ToastAnchor>
+      <View style={[styles.footer, { backgroundColor: colors.background, paddingBottom }]}>
+        {children}
+      </View>
     </ToastAnchor>
   );
 }

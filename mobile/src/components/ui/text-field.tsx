@@ -94,7 +94,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  prefix: { flexShrink: 0, marginEnd: 2 },
+  prefix: { flexShrink: 0, marginEnd: SPACING.xs },
   suffix: { flexShrink: 0, marginStart: SPACING.xs },
   large: { minHeight: 64 },
   multiline: { minHeight: 112, paddingVertical: SPACING.md, textAlignVertical: 'top' },
