@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Papa from 'papaparse';
 
 import { buildEntry } from '../builders';
@@ -19,7 +19,7 @@ it('check 10: the CSV for March has a header, 3 rows and the correct totals', as
   await user.press(await screen.findByText('Export a report'));
   await screen.findByText('3 entries');
   await user.press(screen.getByRole('radio', { name: 'CSV' }));
-  await user.press(screen.getByRole('button', { name: 'Share CSV' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Share CSV' }));
 
   await waitFor(() => expect(fileAccess.sharedFiles).toHaveLength(1));
   const { data: rows } = Papa.parse(fileAccess.sharedFiles[0].content, {
