@@ -122,6 +122,16 @@ describe('getHistoryPage', () => {
     expect(steps[pageStepIndex + 1]).toBe('USE TEMP B-TREE FOR LAST 2 TERMS OF ORDER BY');
     expect(steps).not.toContainEqual(expect.stringMatching(/^SCAN entries/));
   });
+
+  it('reads the first page of a search from entries_by_time', async () => {
+    const database = await createDatabase([]);
+
+    const steps = explainQueries(database, () =>
+      getHistoryPage(database, { ...NO_HISTORY_FILTERS, searchQuery: 'coast' }, null),
+    );
+
+    expect(steps).toContain('SEARCH entries USING INDEX entries_by_time (instant_ms<?)');
+  });
 });
 
 describe('listLatestEntries', () => {

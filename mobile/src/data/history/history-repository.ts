@@ -78,6 +78,21 @@ function isOlderThan({ instantMs, readingKm, id }: HistoryCursor): SQL {
     and (${instantKey}, ${readingKey}, ${idKey}) < (${instantMs}, ${readingKm}, ${id})`;
 }
 
+function createPageCondition(
+  filters: HistoryFilters,
+  cursor: HistoryCursor | null,
+  fuelTypeNames: ReadonlyMap<string, string>,
+): SQL | undefined {
+  if (cursor !== null) {
+    const narrowedFilters = narrowToInstant(filters, cursor.instantMs);
+    return and(isOlderThan(cursor), createFilterCondition(narrowedFilters, fuelTypeNames));
+  }
+  // Without any bound on the instant, SQLite plans a search as a scan of all rows and a sort.
+  const instantBound =
+    filters.dateRange === null ? sql`${instantKey} <= ${Number.MAX_SAFE_INTEGER}` : undefined;
+  return and(instantBound, createFilterCondition(filters, fuelTypeNames));
+}
+
 function createListItems(
   database: Database,
   rows: readonly { entry: Entry }[],
@@ -113,13 +128,7 @@ export function getHistoryPage(
   cursor: HistoryCursor | null,
 ): HistoryPage {
   const fuelTypeNames = getFuelTypeNames(database);
-  const pageCondition =
-    cursor === null
-      ? createFilterCondition(filters, fuelTypeNames)
-      : and(
-          isOlderThan(cursor),
-          createFilterCondition(narrowToInstant(filters, cursor.instantMs), fuelTypeNames),
-        );
+  const pageCondition = createPageCondition(filters, cursor, fuelTypeNames);
   const rows = selectNewestRows(database, pageCondition, HISTORY_PAGE_SIZE + 1);
   const pageRows = rows.slice(0, HISTORY_PAGE_SIZE);
   const months = new Set(pageRows.map(({ entry }) => getIsoMonth(getRecordedDate(entry.dateTime))));

@@ -30,7 +30,7 @@ CREATE TABLE `entries` (
 	`unconfirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `entries_by_time` ON `entries` (`instant_ms`) WHERE deleted = 0;--> statement-breakpoint
+CREATE INDEX `entries_by_time` ON `entries` (`instant_ms`,`search_text`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `entries_by_vehicle` ON `entries` (`vehicle_id`,`instant_ms`,`total_cost`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `entries_by_fuel_type` ON `entries` (`fuel_type_id`,`instant_ms`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `entries_with_odometer` ON `entries` (`vehicle_id`,`instant_ms`) WHERE deleted = 0 and odometer is not null;--> statement-breakpoint

@@ -28,8 +28,9 @@ export const entries = sqliteTable(
     ...syncColumns,
   },
   (table) => [
+    // searchText lets a search skip an entry without reading its row.
     index('entries_by_time')
-      .on(table.instantMs)
+      .on(table.instantMs, table.searchText)
       .where(sql`deleted = 0`),
     // totalCost lets the lifetime totals read the index alone.
     index('entries_by_vehicle')
