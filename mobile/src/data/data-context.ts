@@ -1,5 +1,6 @@
 import type { Clock } from '../platform/clock';
 import type { Database } from '../platform/database';
+import { sharePreparedQueries } from './records/prepared-query';
 
 /** The dependencies of a write. A read takes only the database. */
 export interface DataContext {
@@ -13,5 +14,8 @@ export function runInTransaction<Result>(
   context: DataContext,
   operation: (transactionContext: DataContext) => Result,
 ): Result {
-  return context.database.transaction((database) => operation({ ...context, database }));
+  return context.database.transaction((database) => {
+    sharePreparedQueries(context.database, database);
+    return operation({ ...context, database });
+  });
 }

@@ -1,5 +1,6 @@
 import { buildVehicle } from '../../../test/builders';
 import { createTestDataContext } from '../../../test/test-database';
+import { runInTransaction } from '../data-context';
 import { vehicles } from '../schema/vehicles';
 import { definePreparedQuery } from './prepared-query';
 
@@ -12,6 +13,16 @@ describe('definePreparedQuery', () => {
     const { database } = await createTestDataContext();
 
     expect(getVehiclesQuery(database)).toBe(getVehiclesQuery(database));
+  });
+
+  it('reuses the query in a nested transaction', async () => {
+    const context = await createTestDataContext();
+
+    const query = runInTransaction(context, (outerContext) =>
+      runInTransaction(outerContext, ({ database }) => getVehiclesQuery(database)),
+    );
+
+    expect(query).toBe(getVehiclesQuery(context.database));
   });
 
   it('prepares the query again for another database', async () => {

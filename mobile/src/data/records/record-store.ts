@@ -2,13 +2,21 @@ import type { Entry, RecordByType, RecordType } from '@tankwatt/contract';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { memoizeByOptions } from '../../domain/memoize-by-options';
 import type { Database } from '../../platform/database';
 import { deriveEntryColumns } from './entry-columns';
+import { definePreparedQuery } from './prepared-query';
 import { getRecordColumns, hasIdIn, RECORD_TABLES } from './record-tables';
 
 export type RecordVersion = Pick<RecordByType[RecordType], 'updatedAt' | 'deleted'>;
 
 type Row = Record<string, unknown>;
+
+interface UpsertOptions {
+  type: RecordType;
+  batchSize: number;
+  dirty: boolean;
+}
 
 /** Amortizes the cost of each execution, which on sql.js includes compiling the statement. */
 const ROWS_PER_STATEMENT = 25;
@@ -73,15 +81,26 @@ export function storeRecords<Type extends RecordType>(
   upsertRows(database, type, rows.slice(remainderCount), dirty);
 }
 
+const getUpsertFactory = definePreparedQuery((database) =>
+  memoizeByOptions((options: UpsertOptions) => prepareUpsert(database, options)),
+);
+
 /** `rows.length` is less than `ROWS_PER_STATEMENT` or a multiple of it. */
 function upsertRows(database: Database, type: RecordType, rows: Row[], dirty: boolean): void {
   if (rows.length === 0) return;
+  const batchSize = Math.min(rows.length, ROWS_PER_STATEMENT);
+  const runUpsert = getUpsertFactory(database)({ type, batchSize, dirty });
+  runUpsert(rows);
+}
 
+function prepareUpsert(
+  database: Database,
+  { type, batchSize, dirty }: UpsertOptions,
+): (rows: Row[]) => void {
   const table: SQLiteTable = RECORD_TABLES[type];
   const columns = Object.entries(getTableColumns(table));
   const literals = { dirty: dirty ? sql`1` : sql`0`, rejection: sql`null`, unconfirmed: sql`0` };
   const boundColumns = columns.filter(([key]) => !(key in literals));
-  const batchSize = Math.min(rows.length, ROWS_PER_STATEMENT);
 
   // Each placeholder is named by its position in the statement.
   const placeholderRows = Array.from({ length: batchSize }, (_, rowIndex) => {
@@ -104,14 +123,16 @@ function upsertRows(database: Database, type: RecordType, rows: Row[], dirty: bo
     })
     .prepare();
 
-  for (let startIndex = 0; startIndex < rows.length; startIndex += batchSize) {
-    const parameters: Record<number, unknown> = {};
-    let position = 0;
-    for (const row of rows.slice(startIndex, startIndex + batchSize)) {
-      for (const [key, column] of boundColumns) {
-        parameters[position++] = column.mapToDriverValue(row[key]);
+  return (rows) => {
+    for (let startIndex = 0; startIndex < rows.length; startIndex += batchSize) {
+      const parameters: Record<number, unknown> = {};
+      let position = 0;
+      for (const row of rows.slice(startIndex, startIndex + batchSize)) {
+        for (const [key, column] of boundColumns) {
+          parameters[position++] = column.mapToDriverValue(row[key]);
+        }
       }
+      statement.run(parameters);
     }
-    statement.run(parameters);
-  }
+  };
 }

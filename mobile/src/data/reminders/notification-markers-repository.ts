@@ -1,12 +1,17 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../platform/database';
+import { definePreparedQuery } from '../records/prepared-query';
 import { notificationMarkers } from '../schema/notification-markers';
 
 export type NotificationMarker = typeof notificationMarkers.$inferSelect;
 
+const getMarkersQuery = definePreparedQuery((database) =>
+  database.select().from(notificationMarkers).prepare(),
+);
+
 export function listNotificationMarkers(database: Database): NotificationMarker[] {
-  return database.select().from(notificationMarkers).all();
+  return getMarkersQuery(database).all();
 }
 
 export function findNotificationMarker(

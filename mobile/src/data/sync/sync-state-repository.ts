@@ -1,5 +1,6 @@
 import type { Database } from '../../platform/database';
 import type { DataContext } from '../data-context';
+import { definePreparedQuery } from '../records/prepared-query';
 import { syncState } from '../schema/sync-state';
 
 export type SyncState = typeof syncState.$inferSelect;
@@ -15,8 +16,12 @@ const INITIAL_SYNC_STATE: SyncState = {
   lastSyncAt: null,
 };
 
+const getSyncStateQuery = definePreparedQuery((database) =>
+  database.select().from(syncState).prepare(),
+);
+
 export function getSyncState(database: Database): SyncState {
-  const [state = INITIAL_SYNC_STATE] = database.select().from(syncState).all();
+  const [state = INITIAL_SYNC_STATE] = getSyncStateQuery(database).all();
   return state;
 }
 

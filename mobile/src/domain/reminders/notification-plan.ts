@@ -48,6 +48,7 @@ export function hasBeenNotified(
   schedule: ReminderSchedule,
   notifiedThresholdKey: string | null,
 ): boolean {
+  if (notifiedThresholdKey === null) return false;
   return (
     notifiedThresholdKey === getThresholdKey(schedule, 'date') ||
     notifiedThresholdKey === getThresholdKey(schedule, 'odometer')

@@ -1,6 +1,7 @@
 import { SYNC_LIMITS, type Change, type SyncResponse } from '@tankwatt/contract';
 import { subDays } from 'date-fns/subDays';
 
+import { sharePreparedQueries } from '../../data/records/prepared-query';
 import { queueAllRecords } from '../../data/sync/local-data-repository';
 import {
   deleteUnconfirmedRows,
@@ -24,6 +25,7 @@ export function storeSyncPage(
   { pushedChanges, response, receivedAt }: SyncPage,
 ): number {
   return database.transaction((transaction) => {
+    sharePreparedQueries(database, transaction);
     // The reset comes first: the pushed rows are still dirty, so a full pull does not mark them.
     if (response.reset === 'cursorExpired') markSyncedRowsUnconfirmed(transaction);
     if (response.reset === 'epochChanged') queueAllRecords(transaction);
