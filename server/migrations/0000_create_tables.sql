@@ -51,7 +51,6 @@ CREATE TABLE "tokens" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
-ALTER TABLE "records" ADD CONSTRAINT "records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "challenges_email_index" ON "challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "feedback_items_forward_at_index" ON "feedback_items" USING btree ("forward_at") WHERE "feedback_items"."forward_at" is not null;--> statement-breakpoint

@@ -12,6 +12,10 @@ export interface AccountLock {
   release(): Promise<void>;
 }
 
+export function waitForBlockedQuery(databaseUrl: string): Promise<void> {
+  return waitUntil(async () => (await runSql(databaseUrl, BLOCKED_SESSIONS_QUERY)).length > 0);
+}
+
 /** Locks an account's row, which pauses a sync request in the middle of its transaction. */
 export async function acquireAccountLock(
   databaseUrl: string,
@@ -22,8 +26,7 @@ export async function acquireAccountLock(
   await client.query('begin');
   await client.query('select from accounts where id = $1 for update', [accountId]);
   return {
-    waitForBlockedRequest: () =>
-      waitUntil(async () => (await runSql(databaseUrl, BLOCKED_SESSIONS_QUERY)).length > 0),
+    waitForBlockedRequest: () => waitForBlockedQuery(databaseUrl),
     release: () => client.end(),
   };
 }

@@ -73,9 +73,11 @@ export const records = pgTable(
      * lookup while its statistics do not know the account yet, as during a first upload.
      */
     key: bytewiseText('key').primaryKey(),
-    accountId: uuid('account_id')
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    /**
+     * Not a foreign key, which would look the account up for each inserted row. Every write holds
+     * the account's row lock, and `deleteAccount` removes the records.
+     */
+    accountId: uuid('account_id').notNull(),
     type: text('type').$type<RecordType>().notNull(),
     sequence: bigint('sequence', { mode: 'number' }).notNull(),
     record: recordJson('record').notNull(),

@@ -1,3 +1,4 @@
+import { waitForBlockedQuery } from '../../test/account-lock';
 import { runConcurrently } from '../../test/async-helpers';
 import { buildFeedback, buildVehicleChange } from '../../test/builders';
 import { requestSignUp } from '../../test/request-sign-up';
@@ -58,6 +59,22 @@ it('keeps no row of a deleted account', async () => {
   await client.sendRequest('DELETE', '/account', { password });
 
   expect(await dumpAllTables()).not.toMatch(new RegExp(`${account.id}|${account.email}`));
+});
+
+it('removes the records of a sync that is in progress when the account is deleted', async () => {
+  const { account } = await server.createAccount();
+  const { accounts, sync } = server.context.repositories;
+  const row = { ...buildVehicleChange(), sequence: 1, clampedFrom: null, expiresAt: null };
+
+  let deletion;
+  await sync.runInAccountTransaction(account.id, async (transaction) => {
+    deletion = accounts.deleteAccount(account.id);
+    await waitForBlockedQuery(database.url);
+    await transaction.saveRecords([row]);
+  });
+  await deletion;
+
+  expect(await dumpAllTables()).not.toContain(account.id);
 });
 
 it('purges expired tokens, challenges and counters', async () => {

@@ -1,7 +1,7 @@
 import { eq, type SQL } from 'drizzle-orm';
 
 import { runInTransaction, type Database } from '../../database/database';
-import { accounts, tokens } from '../../database/schema';
+import { accounts, records, tokens } from '../../database/schema';
 
 export interface Account {
   id: string;
@@ -59,7 +59,11 @@ export function createAccountRepository(database: Database): AccountRepository {
       }),
 
     async deleteAccount(id) {
-      await database.delete(accounts).where(eq(accounts.id, id));
+      await runInTransaction(database, async (transaction) => {
+        // The first statement waits for a sync in progress, so the second sees that sync's records.
+        await transaction.delete(accounts).where(eq(accounts.id, id));
+        await transaction.delete(records).where(eq(records.accountId, id));
+      });
     },
   };
 }
