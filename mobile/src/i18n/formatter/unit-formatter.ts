@@ -68,7 +68,7 @@ export function createUnitFormatter(
       return `${formatNumber(distance, distance < 1000 ? 1 : 0)}${NO_BREAK_SPACE}${distanceUnitLabel}`;
     },
     formatExactDistance: (distanceKm) =>
-      `${formatNumber(toDisplayDistance(distanceKm, distanceUnit), 1)} ${distanceUnitLabel}`,
+      `${formatNumber(toDisplayDistance(distanceKm, distanceUnit), 1)}${NO_BREAK_SPACE}${distanceUnitLabel}`,
     formatQuantity: (storedQuantity, kind) => {
       const quantity = toDisplayQuantity(storedQuantity, getQuantityUnit(kind, volumeUnit));
       return `${formatNumber(quantity, 2)}${NO_BREAK_SPACE}${getQuantityUnitLabel(kind)}`;

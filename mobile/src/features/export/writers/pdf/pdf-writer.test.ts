@@ -24,9 +24,9 @@ async function exportText(seed, options) {
 
 it.each([
   ['vehicle and period', 'Corolla|1 Mar 2027 to 31 Mar 2027'],
-  ['odometer readings', 'Opening odometer|10,000 km|Closing odometer|11,000 km'],
-  ['distance and its cost', 'Distance|1,000 km|Cost per 100 km|€12.50'],
-  ['entries', '12 Mar 2027|Diesel|10,750 km|36.00 L|€1.25/L|€45.00'],
+  ['odometer readings', 'Opening odometer|10,000\u00a0km|Closing odometer|11,000\u00a0km'],
+  ['distance and its cost', 'Distance|1,000\u00a0km|Cost per 100 km|€12.50'],
+  ['entries', '12 Mar 2027|Diesel|10,750\u00a0km|36.00 L|€1.25/L|€45.00'],
   ['totals by fuel type', 'Diesel|2|76.00 L|€95.00|E20|1|24.00 L|€30.00'],
   [
     'signature lines below the grand total',
@@ -42,7 +42,7 @@ it("uses the user's units and currency", async () => {
 
   const text = await exportText({ entries: [buildEntry()] }, { settings, regionCode: 'US' });
 
-  expect(text).toContain('Mar 10, 2027|95|6,462.3 mi|10.567 gal|$4.7318/gal|$50.00');
+  expect(text).toContain('Mar 10, 2027|95|6,462.3\u00a0mi|10.567 gal|$4.7318/gal|$50.00');
 });
 
 it('prints a dash for the cost per distance when the distance is 0', async () => {
